@@ -1,0 +1,3 @@
+export function getFirstName(fullName: string): string {
+  return fullName.split(' ', 1)[0] ?? fullName;
+}
