@@ -11,7 +11,8 @@ const FULL_POSTCODE = new RegExp(
   String.raw`\b(${AREA}\s*\d\s*[A-Z\d]?)[\s-]*(\d\s*[A-Z]\s*[A-Z])\b(?!\s+FLOOR)`,
   'g',
 );
-const OUTWARD_CODE = new RegExp(String.raw`\b(${AREA}\d[A-Z\d]?)\b`, 'g');
+// Also matches a postcode that stops short, such as "LS1 4".
+const OUTWARD_CODE = new RegExp(String.raw`\b(${AREA}\d[A-Z\d]?)\b(?:\s+\d[A-Z]?$)?`, 'g');
 
 // "Flat E2" has the form of an outward code.
 const UNIT_NUMBER = /\b(?:APARTMENT|APT|BLOCK|FLAT|PLOT|ROOM|STUDIO|SUITE|UNIT)\.?\s+[A-Z]+\d\w*/g;

@@ -5,6 +5,8 @@ import { TOWNS_BY_NAME, TOWNS_BY_REGION, type Town } from './towns';
 /** Postal addresses cross boundaries: "Bromley, Kent" is in Greater London. */
 const MAX_QUALIFIER_DISTANCE_KM = 20;
 
+/** The comma in "12, Broadway" does not end a part. */
+const HOUSE_NUMBER_WITH_COMMA = /^(\s*\d+[a-z]?)\s*,/i;
 const PART_SEPARATOR = /[,;()\n]|\b(?:U\.?K|GB|United Kingdom|Great Britain)\b/i;
 
 /** Words that make a different name of the town after them: "New York", "High Holborn". */
@@ -45,7 +47,8 @@ function narrowTowns(candidates: Town[], qualifier: string): Town[] {
  * result is the first name that agrees with every name after it.
  */
 export function findTowns(text: string): Town[] {
-  const names = text.split(PART_SEPARATOR).map(splitWords).flatMap(readTrailingPlaceNames);
+  const parts = text.replace(HOUSE_NUMBER_WITH_COMMA, '$1 ').split(PART_SEPARATOR);
+  const names = parts.map(splitWords).flatMap(readTrailingPlaceNames);
   for (const [index, name] of names.entries()) {
     const towns = names.slice(index + 1).reduce(narrowTowns, TOWNS_BY_NAME.get(name) ?? []);
     if (towns.length > 0) return towns;

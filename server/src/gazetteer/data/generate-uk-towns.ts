@@ -35,11 +35,11 @@ function convertCity(city: City): Town[] {
   ];
 }
 
-/** Among towns of one name, the one that its council is named after is likeliest, so it is first. */
+/** Lookups keep this order. A town that its council is named after is the likeliest of its name. */
 function compareTowns(left: Town, right: Town): number {
   return (
-    left.name.localeCompare(right.name, 'en') ||
     Number(right.county === right.name) - Number(left.county === left.name) ||
+    left.name.localeCompare(right.name, 'en') ||
     left.county.localeCompare(right.county, 'en')
   );
 }
