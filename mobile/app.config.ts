@@ -103,6 +103,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: PERMISSION_TEXTS.location,
         locationAlwaysAndWhenInUsePermission: PERMISSION_TEXTS.backgroundLocation,
         locationAlwaysPermission: PERMISSION_TEXTS.backgroundLocation,
+        motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         androidForegroundServiceIcon: NOTIFICATION_ICON,
