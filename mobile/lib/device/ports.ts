@@ -74,7 +74,7 @@ export interface MapViewProps {
   isInteractive?: boolean;
   /** How much of each edge is covered by other content, such as a sheet. */
   edgePadding?: Partial<EdgePadding>;
-  /** The map fills its parent unless this gives it a size. */
+  /** Must give the map a size. Defaults to `{ flex: 1 }`. */
   style?: StyleProp<ViewStyle>;
 }
 
@@ -108,9 +108,17 @@ export interface PushPort {
   subscribeToTaps(onTap: (data: PushData) => void): Unsubscribe;
 }
 
+/** The notification that Android shows for as long as the position is shared. */
+export interface SharingNotice {
+  title: string;
+  body: string;
+}
+
+export type SharingStartResult = 'started' | 'denied' | 'unavailable';
+
 export interface BackgroundLocationPort {
   /** Asks for permission, then sends pings for `bookingId` even while the app is closed. */
-  startSharing(bookingId: string): Promise<'started' | 'denied'>;
+  startSharing(bookingId: string, notice: SharingNotice): Promise<SharingStartResult>;
   /** Does nothing when sharing has not started. */
   stopSharing(): Promise<void>;
 }
@@ -142,9 +150,11 @@ export interface PhotoPickerPort {
   takePhoto(): Promise<PhotoPickResult>;
 }
 
+export type CardPageResult = 'completed' | 'dismissed';
+
 export interface CardPagePort {
   /** Resolves to `completed` when the processor's page redirects to `CARD_SETUP_RETURN_URL`. */
-  openCardPage(url: string): Promise<'completed' | 'dismissed'>;
+  openCardPage(url: string): Promise<CardPageResult>;
 }
 
 export interface SharedFile {
@@ -156,4 +166,6 @@ export interface SharedFile {
 export interface SharingPort {
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the copies that `shareFile` left on the device. Call it at sign-out. */
+  clearSharedFiles(): void;
 }
