@@ -1,0 +1,85 @@
+import { addDays, getWeekStart } from '@hearthcut/core/calendar-dates';
+import { formatDate } from '@hearthcut/core/time-format';
+import { useState, type ReactElement } from 'react';
+import { Text, View } from 'react-native';
+import { IconButton } from 'react-native-paper';
+import { colors, fontFamilies } from '../../../mobile/constants/theme';
+import { clampDate } from '../../../mobile/lib/device/clamp-date';
+import { PickerSheet } from '../../../mobile/lib/device/picker-sheet';
+import type { DatePickerProps } from '../../../mobile/lib/device/ports';
+import { FrameDialog } from '../frame-dialog';
+import { PickerOption } from './picker-option';
+
+const DAYS_PER_WEEK = 7;
+/** Six weeks hold any month, so the sheet keeps its height. */
+const CELL_COUNT = 6 * DAYS_PER_WEEK;
+
+function getMonthStart(date: string): string {
+  return `${date.slice(0, 7)}-01`;
+}
+
+export function DatePicker({
+  initialValue,
+  minDate,
+  maxDate,
+  onConfirm,
+  ...sheetProps
+}: DatePickerProps): ReactElement {
+  const [selectedDate, setSelectedDate] = useState(clampDate(initialValue, minDate, maxDate));
+  const [monthStart, setMonthStart] = useState(getMonthStart(selectedDate));
+  const previousMonthEnd = addDays(monthStart, -1);
+  const nextMonthStart = getMonthStart(addDays(monthStart, 31));
+  const dates = Array.from({ length: CELL_COUNT }, (_, index) =>
+    addDays(getWeekStart(monthStart), index),
+  );
+
+  function isOutOfRange(date: string): boolean {
+    return clampDate(date, minDate, maxDate) !== date;
+  }
+
+  return (
+    <FrameDialog label={sheetProps.title} onCancel={sheetProps.onCancel}>
+      <PickerSheet {...sheetProps} onConfirm={() => onConfirm(selectedDate)}>
+        <View
+          style={{ flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' }}
+        >
+          <IconButton
+            icon="chevron-left"
+            accessibilityLabel="Previous month"
+            disabled={isOutOfRange(previousMonthEnd)}
+            onPress={() => setMonthStart(getMonthStart(previousMonthEnd))}
+          />
+          <Text style={{ color: colors.text, fontFamily: fontFamilies.bold }}>
+            {formatDate(monthStart, 'monthYear')}
+          </Text>
+          <IconButton
+            icon="chevron-right"
+            accessibilityLabel="Next month"
+            disabled={isOutOfRange(nextMonthStart)}
+            onPress={() => setMonthStart(nextMonthStart)}
+          />
+        </View>
+        <View aria-hidden style={{ flexDirection: 'row' }}>
+          {dates.slice(0, DAYS_PER_WEEK).map((date) => (
+            <Text key={date} style={{ flex: 1, textAlign: 'center', color: colors.secondary }}>
+              {formatDate(date, 'weekday')}
+            </Text>
+          ))}
+        </View>
+        <View role="radiogroup" aria-label="Day" style={{ flexDirection: 'row', flexWrap: 'wrap' }}>
+          {dates.map((date) => (
+            <PickerOption
+              key={date}
+              text={String(Number(date.slice(-2)))}
+              accessibilityLabel={formatDate(date, 'withYear')}
+              columnCount={DAYS_PER_WEEK}
+              isSelected={date === selectedDate}
+              isDisabled={isOutOfRange(date) || getMonthStart(date) !== monthStart}
+              onPress={() => setSelectedDate(date)}
+            />
+          ))}
+        </View>
+      </PickerSheet>
+    </FrameDialog>
+  );
+}

@@ -1,0 +1,5 @@
+/** On the web, Metro resolves an asset import to the asset's URL. */
+declare module '*.wasm' {
+  const url: string;
+  export default url;
+}
