@@ -18,6 +18,12 @@ export const colors = {
   danger: '#f87171',
   warning: '#f59e0b',
   scrim: '#000000',
+  // Text on tinted surfaces, where the base hue has a contrast below 4.5.
+  accentLight: '#f4703a',
+  infoLight: '#bfdbfe',
+  goLight: '#bbf7d0',
+  warningLight: '#fde68a',
+  dangerLight: '#fecaca',
 } as const;
 
 export type ColorName = keyof typeof colors;

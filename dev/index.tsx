@@ -1,0 +1,6 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Each entry throws if it is loaded on the other platform. */
+import '@expo/metro-runtime';
+import { Platform } from 'react-native';
+
+if (Platform.OS === 'web') require('./browser-entry');
+else require('./phone-entry');

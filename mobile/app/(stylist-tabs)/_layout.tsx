@@ -1,0 +1,1 @@
+export { StylistTabs as default } from '../../components/navigation/stylist-tabs';

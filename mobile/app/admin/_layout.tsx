@@ -1,0 +1,1 @@
+export { DetailStack as default } from '../../components/navigation/detail-stack';

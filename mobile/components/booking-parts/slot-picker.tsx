@@ -1,0 +1,114 @@
+import { addMilliseconds, MINUTE_MS } from '@hearthcut/core/durations';
+import type { Slots } from '@hearthcut/core/schemas/availability';
+import { formatDate, toWallClock } from '@hearthcut/core/time-format';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useVisitTime } from '../../hooks/use-visit-time';
+import { Banner } from '../common/banner';
+import { ChoiceTile } from '../common/choice-tile';
+import { SectionHeader } from '../common/section-header';
+import { Skeleton, SkeletonBlock } from '../common/skeleton';
+import { DayStrip } from './day-strip';
+
+const COLUMN_COUNT = 5;
+
+export interface SlotSelection {
+  /** The picker shows the first day with free times from this date on; null means from today. */
+  date: string | null;
+  startAt: string | null;
+}
+
+export const NO_SLOT_SELECTION: SlotSelection = { date: null, startAt: null };
+
+/** The selected start, or null once it is no longer among the free times. */
+export function getFreeStart(slots: Slots | undefined, { startAt }: SlotSelection): string | null {
+  return startAt && slots?.days.some(({ starts }) => starts.includes(startAt)) ? startAt : null;
+}
+
+interface SlotPickerProps {
+  slots: Slots;
+  durationMin: number;
+  selection: SlotSelection;
+  onChange: (selection: SlotSelection) => void;
+}
+
+/** A strip of days over a grid of start times, on the stylist's wall clock. */
+export function SlotPicker({
+  slots: { days, timeZone },
+  durationMin,
+  selection,
+  onChange,
+}: SlotPickerProps): ReactNode {
+  const { t } = useTranslation('booking-parts');
+  const { fontScale } = useWindowDimensions();
+  const { getToday, getZoneLabel, formatVisitTime } = useVisitTime();
+
+  const freeDays = days.filter(({ starts }) => starts.length > 0);
+  const day = freeDays.find(({ date }) => date >= (selection.date ?? '')) ?? freeDays.at(-1);
+  if (!day) {
+    return (
+      <Banner
+        tone="info"
+        icon="calendar-remove-outline"
+        title={t('slots.none')}
+        message={t('slots.noneAdvice')}
+      />
+    );
+  }
+
+  const startAt = day.starts.find((start) => start === selection.startAt);
+  const timeDetail = startAt
+    ? formatVisitTime({
+        startAt,
+        endAt: addMilliseconds(new Date(startAt), durationMin * MINUTE_MS),
+        timeZone,
+      })
+    : getZoneLabel(day.starts[0] ?? day.date, timeZone);
+  const columnCount = Math.min(COLUMN_COUNT, Math.round(COLUMN_COUNT / fontScale));
+
+  return (
+    <View className="gap-2">
+      <SectionHeader
+        size="small"
+        title={t('slots.day')}
+        detail={formatDate(day.date, 'monthYear')}
+      />
+      <DayStrip
+        days={days}
+        today={getToday(timeZone)}
+        selectedDate={day.date}
+        onSelect={(date) => onChange({ date, startAt: null })}
+      />
+      <View className="pt-2">
+        <SectionHeader size="small" title={t('slots.time')} detail={timeDetail ?? undefined} />
+      </View>
+      <View role="radiogroup" aria-label={t('slots.time')} className="-m-1 flex-row flex-wrap">
+        {day.starts.map((start) => (
+          <View key={start} className="p-1" style={{ width: `${Math.floor(100 / columnCount)}%` }}>
+            <ChoiceTile
+              label={toWallClock(start, timeZone).time}
+              labelVariant="body"
+              tone="go"
+              isSelected={start === startAt}
+              onPress={() => onChange({ date: day.date, startAt: start })}
+            />
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function SlotPickerSkeleton(): ReactNode {
+  return (
+    <Skeleton repeatCount={2}>
+      <SkeletonBlock className="h-5 w-16" />
+      <View className="flex-row gap-2">
+        {Array.from({ length: COLUMN_COUNT }, (_, index) => (
+          <SkeletonBlock key={index} className="h-14 flex-1" />
+        ))}
+      </View>
+    </Skeleton>
+  );
+}

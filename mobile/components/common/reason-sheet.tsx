@@ -1,0 +1,70 @@
+import { reasonSchema } from '@hearthcut/core/schemas/common';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { useZodForm } from '../../hooks/use-zod-form';
+import { Button, type ButtonProps } from './button';
+import { FormError } from './form-error';
+import { Sheet } from './sheet';
+import { Text } from './text';
+import { TextField } from './text-field';
+
+interface ReasonSheetProps extends PropsWithChildren {
+  title: string;
+  message?: string;
+  /** Defaults to "Reason". */
+  fieldLabel?: string;
+  /** Defaults to core's `reasonSchema`, which requires text. */
+  schema?: z.ZodString;
+  confirmLabel: string;
+  variant?: ButtonProps['variant'];
+  /** The sheet closes when this resolves. When it rejects, the error shows and the text is kept. */
+  onSubmit: (reason: string) => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** A sheet with one text field and a button. `children` go above the field. */
+export function ReasonSheet({
+  title,
+  message,
+  fieldLabel,
+  schema = reasonSchema,
+  confirmLabel,
+  variant,
+  onSubmit,
+  onClose,
+  children,
+}: ReasonSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { control, handleSubmit, showServerError } = useZodForm(z.object({ reason: schema }), {
+    reason: '',
+  });
+  const { isDirty, isSubmitting } = useFormState({ control });
+  const submitForm = handleSubmit(({ reason }) =>
+    onSubmit(reason).then(() => onClose(), showServerError),
+  );
+
+  return (
+    <Sheet title={title} onClose={onClose} hasUnsavedInput={isDirty}>
+      {message ? <Text color="secondary">{message}</Text> : null}
+      {children}
+      <TextField
+        control={control}
+        name="reason"
+        label={fieldLabel ?? t('reason')}
+        multiline
+        characterLimit={schema.maxLength ?? undefined}
+      />
+      <FormError control={control} />
+      <Button
+        label={confirmLabel}
+        variant={variant}
+        size="large"
+        onPress={submitForm}
+        isLoading={isSubmitting}
+        requiresNetwork
+      />
+    </Sheet>
+  );
+}

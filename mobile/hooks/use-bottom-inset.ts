@@ -1,0 +1,9 @@
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { use } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** The height of the home indicator under this screen; 0 in a tab, where the tab bar covers it. */
+export function useBottomInset(): number {
+  const { bottom } = useSafeAreaInsets();
+  return use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+}
