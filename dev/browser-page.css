@@ -11,3 +11,9 @@ textarea:focus {
 :root {
   color-scheme: dark;
 }
+
+/* Focusing a field while its sheet slides in would scroll the sheet's `overflow: hidden` hosts. */
+#phone-frame,
+#phone-frame :has(div div [role='dialog']) {
+  overflow: clip !important;
+}

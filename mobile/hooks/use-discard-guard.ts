@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,8 @@ export function useConfirmDiscard(): () => Promise<boolean> {
 
 /** Asks before the screen closes with unsaved input. Call `allowLeaving` once it has been saved. */
 export function useDiscardGuard(hasUnsavedInput: boolean): { allowLeaving: () => void } {
-  const navigation = useNavigation();
+  // The screen's own `dispatch` would mark it as the action's source, which a parent stack rejects.
+  const navigation = useNavigationContainerRef();
   const confirmDiscard = useConfirmDiscard();
   const isLeavingAllowedRef = useRef(false);
 

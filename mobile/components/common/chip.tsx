@@ -38,7 +38,7 @@ export function Chip({
       className={`justify-center ${isDisabled ? 'opacity-40' : ''} ${className}`}
     >
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-1 rounded-full border px-3.5 py-1 ${surface}`}
+        className={`min-h-9 flex-row items-center justify-center gap-1 rounded-full border px-3 py-1 ${surface}`}
       >
         {icon && <Icon name={icon} size={16} color={iconColor} />}
         <Text color={isSelected ? 'ground' : 'text'} isBold className="shrink text-center">

@@ -2,6 +2,7 @@ import type { Page } from '@hearthcut/core/schemas/common';
 import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl, View } from 'react-native';
+import { LIST_KEYBOARD_PROPS } from '../../constants/list-keyboard';
 import { spacing } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/use-bottom-inset';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
@@ -88,8 +89,7 @@ export function PagedList<Item>({
         recycleItems={false}
         onEndReached={loadNextPage}
         refreshControl={<RefreshControl {...refreshProps} />}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
+        {...LIST_KEYBOARD_PROPS}
         ItemSeparatorComponent={SEPARATORS[separator]}
         ListHeaderComponent={header && <View className="gap-3 pb-3">{header}</View>}
         ListFooterComponent={
@@ -101,7 +101,8 @@ export function PagedList<Item>({
         }
         style={{ flex: 1 }}
         contentContainerStyle={{
-          paddingHorizontal: spacing.large,
+          paddingLeft: spacing.large,
+          paddingRight: spacing.large,
           paddingBottom: bottomInset + spacing.large,
         }}
       />

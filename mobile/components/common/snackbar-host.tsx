@@ -12,7 +12,7 @@ const MESSAGE_DURATION_MS = 3 * SECOND_MS;
 const ERROR_DURATION_MS = 6 * SECOND_MS;
 
 /** Clears a tab bar or a pinned button. */
-const BOTTOM_MARGIN = 80;
+const BOTTOM_MARGIN = 104;
 
 /** Shows the latest message from `useSnackbar`. It never intercepts a touch. */
 export function SnackbarHost(): ReactNode {
