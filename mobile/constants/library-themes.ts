@@ -1,15 +1,17 @@
 import { DarkTheme, type Theme } from 'expo-router';
-import { configureFonts, MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { colors, fontFamilies, radii } from './theme';
 
+// Paper's Babel plugin has no mapping for `MD3DarkTheme`, so importing it would bundle all of Paper.
 export const paperTheme: MD3Theme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   roundness: radii.card,
   fonts: configureFonts({
     config: { fontFamily: fontFamilies.regular, fontWeight: 'normal', letterSpacing: 0 },
   }),
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.accentLight,
     onPrimary: colors.ground,
     background: colors.ground,
