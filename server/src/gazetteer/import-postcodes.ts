@@ -59,7 +59,9 @@ async function stagePostcodes(
     parse({
       bom: true,
       info: true,
+      ltrim: true,
       max_record_size: MAX_RECORD_LENGTH,
+      record_delimiter: ['\r\n', '\n', '\r'],
       skip_empty_lines: true,
       skip_records_with_empty_values: true,
     }),
