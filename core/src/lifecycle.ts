@@ -29,6 +29,8 @@ export interface Transition {
   opensAfterStartMs?: number;
 }
 
+export const DEPARTURE_OPENS_BEFORE_START_MS = 3 * HOUR_MS;
+
 const transitionTable = {
   accept: { from: ['requested'], to: 'confirmed', actors: ['stylist', 'system'] },
   decline: { from: ['requested'], to: 'declined', actors: ['stylist'] },
@@ -37,12 +39,12 @@ const transitionTable = {
     from: ['confirmed'],
     to: 'on_the_way',
     actors: ['stylist'],
-    opensAfterStartMs: -3 * HOUR_MS,
+    opensAfterStartMs: -DEPARTURE_OPENS_BEFORE_START_MS,
   },
   arrive: { from: ['on_the_way'], to: 'arrived', actors: ['stylist'], opensAfterStartMs: -HOUR_MS },
   start: { from: ['arrived'], to: 'in_progress', actors: ['stylist'] },
   complete: { from: ['in_progress'], to: 'completed', actors: ['stylist'] },
-  cancel: { from: CANCELLABLE_STATUSES, to: 'cancelled', actors: ['client', 'stylist', 'admin'] },
+  cancel: { from: CANCELLABLE_STATUSES, to: 'cancelled', actors: ['client', 'stylist'] },
   report_no_show: {
     from: ['confirmed', 'on_the_way'],
     to: 'cancelled',
@@ -50,7 +52,7 @@ const transitionTable = {
     opensAfterStartMs: 30 * MINUTE_MS,
   },
   settle_cancelled: {
-    from: [...UNFINISHED_STATUSES, 'completed'],
+    from: [...ACTIVE_STATUSES, 'completed'],
     to: 'cancelled',
     actors: ['admin'],
   },

@@ -11,7 +11,7 @@ import {
   replyInstantSchema,
 } from './common';
 import { disputeSchema } from './disputes';
-import { paymentKindSchema, refundSchema, transferStatusSchema } from './payments';
+import { paymentKindSchema, paymentStatusSchema, refundSchema } from './payments';
 import { licenceSchema, stylistStatusSchema } from './stylist-settings';
 import { stylistSummarySchema } from './stylists';
 
@@ -100,7 +100,7 @@ export const adminPaymentSchema = z.object({
   id: replyIdSchema,
   kind: paymentKindSchema,
   attempt: z.number(),
-  status: transferStatusSchema,
+  status: paymentStatusSchema,
   amountCents: z.number(),
   tipCents: z.number(),
   brand: z.string().nullable(),
@@ -156,7 +156,6 @@ export const adminActionTypeSchema = z.enum([
   'reject_licence',
   'suspend_stylist',
   'reinstate_stylist',
-  'cancel_booking',
   'settle_cancelled',
   'settle_completed',
   'refund',

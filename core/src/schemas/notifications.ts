@@ -3,7 +3,6 @@ import { createLineSchema, replyIdSchema, replyInstantSchema } from './common';
 
 export const notificationKindSchema = z.enum([
   'new_request',
-  'auto_accepted',
   'accepted',
   'declined',
   'expired',

@@ -37,6 +37,9 @@ export type PayInput = z.infer<typeof payInputSchema>;
 export const transferStatusSchema = z.enum(['pending', 'settled', 'failed']);
 export type TransferStatus = z.infer<typeof transferStatusSchema>;
 
+export const paymentStatusSchema = z.enum([...transferStatusSchema.options, 'refunded']);
+export type PaymentStatus = z.infer<typeof paymentStatusSchema>;
+
 export const payResultSchema = z.object({
   status: transferStatusSchema,
   reason: z.string().optional(),
