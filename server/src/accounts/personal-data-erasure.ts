@@ -1,0 +1,124 @@
+import { sql } from 'kysely';
+import { involvesUser } from '../bookings/booking-rows';
+import { toContainsPattern } from '../database/rows';
+import type { UnitOfWork } from '../database/unit-of-work';
+import { enqueueJob } from '../jobs/job-queue';
+import type { UserRow } from './accounts';
+
+const DELETED_USER_NAME = 'Anonymous';
+
+/** Free text about a booking may name either party, whoever wrote it. */
+async function eraseBookingText({ db }: UnitOfWork, userId: string): Promise<void> {
+  const ids = db.selectFrom('bookings').select('id').where(involvesUser(userId));
+  await db.updateTable('bookings').set({ cancelReason: null }).where('id', 'in', ids).execute();
+  for (const table of ['messages', 'conversations', 'notifications'] as const) {
+    await db.deleteFrom(table).where('bookingId', 'in', ids).execute();
+  }
+  for (const table of ['bookingEvents', 'adminActions'] as const) {
+    await db.updateTable(table).set({ reason: null }).where('bookingId', 'in', ids).execute();
+  }
+  await db.updateTable('refunds').set({ reason: '' }).where('bookingId', 'in', ids).execute();
+  await db
+    .updateTable('disputes')
+    .set({ text: '', resolution: null })
+    .where('bookingId', 'in', ids)
+    .execute();
+}
+
+async function eraseCards(work: UnitOfWork, clientId: string): Promise<void> {
+  const { db } = work;
+  await db.deleteFrom('cardSetups').where('clientId', '=', clientId).execute();
+  const cards = await db
+    .deleteFrom('paymentMethods')
+    .where('clientId', '=', clientId)
+    .returning('providerToken as cardToken')
+    .execute();
+  for (const card of cards) await enqueueJob(work, 'remove_card', card);
+
+  const bookingIds = db.selectFrom('bookings').select('id').where('clientId', '=', clientId);
+  await db
+    .updateTable('payments')
+    .set({ brand: null, last4: null })
+    .where('bookingId', 'in', bookingIds)
+    .execute();
+}
+
+async function eraseClientData(work: UnitOfWork, client: UserRow): Promise<void> {
+  const { db } = work;
+  await db
+    .updateTable('bookings')
+    .set({
+      addressId: null,
+      addressSnapshot: null,
+      area: '',
+      paymentMethodId: null,
+      notes: null,
+      patchTest: null,
+      inputHash: '',
+      items: sql`(
+        select jsonb_agg(item || '{"forName": null}' order by ordinal)
+        from jsonb_array_elements(items) with ordinality as entry(item, ordinal)
+      )`,
+    })
+    .where('clientId', '=', client.id)
+    .execute();
+  for (const table of ['addresses', 'favourites', 'clientRecords'] as const) {
+    await db.deleteFrom(table).where('clientId', '=', client.id).execute();
+  }
+  // A review stays, unsigned; its text goes only if it repeats part of the author's name.
+  const namePatterns = client.name.split(' ').map(toContainsPattern);
+  await db
+    .updateTable('reviews')
+    .set({ text: '' })
+    .where('clientId', '=', client.id)
+    .where(sql<boolean>`text ilike any(${namePatterns})`)
+    .execute();
+  await eraseCards(work, client.id);
+}
+
+async function eraseStylistData({ db }: UnitOfWork, stylistId: string): Promise<void> {
+  await db
+    .updateTable('stylistProfiles')
+    .set({
+      status: 'unsubmitted',
+      rejectReason: null,
+      licenceNumber: null,
+      licenceRegion: null,
+      licencePhotoId: null,
+      licenceSubmittedAt: null,
+      isLicenceVerified: false,
+      bio: '',
+      baseLat: null,
+      baseLng: null,
+      baseLine: '',
+      availability: sql`default`,
+    })
+    .where('userId', '=', stylistId)
+    .execute();
+  for (const table of ['services', 'clientRecords'] as const) {
+    await db.deleteFrom(table).where('stylistId', '=', stylistId).execute();
+  }
+  await db.updateTable('reviews').set({ text: '' }).where('stylistId', '=', stylistId).execute();
+}
+
+/** Amounts, dates, references and star ratings stay, for accounting. */
+export async function erasePersonalData(work: UnitOfWork, user: UserRow): Promise<void> {
+  const { db, now } = work;
+  await eraseBookingText(work, user.id);
+  if (user.chosenRole === 'client') await eraseClientData(work, user);
+  if (user.chosenRole === 'stylist') await eraseStylistData(work, user.id);
+
+  await db
+    .updateTable('adminActions')
+    .set({ reason: null })
+    .where('subjectId', '=', user.id)
+    .execute();
+  await db.deleteFrom('notifications').where('userId', '=', user.id).execute();
+  await db.deleteFrom('sessions').where('userId', '=', user.id).execute();
+  await db.deleteFrom('photos').where('ownerId', '=', user.id).execute();
+  await db
+    .updateTable('users')
+    .set({ name: DELETED_USER_NAME, phone: null, isAdmin: false, deletedAt: now })
+    .where('id', '=', user.id)
+    .execute();
+}

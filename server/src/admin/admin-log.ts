@@ -1,0 +1,32 @@
+import type { AdminLogEntry } from '@hearthcut/core/schemas/admin';
+import type { Page } from '@hearthcut/core/schemas/common';
+import type { Insertable } from 'kysely';
+import type { Database, Tables } from '../database/connection';
+import { fetchNewestPage } from '../database/pagination';
+import { withIsoCreatedAt } from '../database/rows';
+import type { QueryScope } from '../database/unit-of-work';
+
+export async function logAdminAction(
+  { db, now }: QueryScope,
+  action: Omit<Insertable<Tables['adminActions']>, 'createdAt'>,
+): Promise<void> {
+  await db
+    .insertInto('adminActions')
+    .values({ ...action, createdAt: now })
+    .execute();
+}
+
+export function listAdminLog(
+  db: Database,
+  cursor: string | undefined,
+): Promise<Page<AdminLogEntry>> {
+  const query = db
+    .selectFrom('adminActions')
+    .leftJoin('users as admin', 'admin.id', 'adminId')
+    .leftJoin('users as subject', 'subject.id', 'subjectId')
+    .leftJoin('bookings', 'bookings.id', 'bookingId')
+    .selectAll('adminActions')
+    .select(['adminActions.id as sequenceNumber', 'ref as bookingRef'])
+    .select(['admin.name as adminName', 'subject.name as subjectName']);
+  return fetchNewestPage(query, 'adminActions.id', cursor, withIsoCreatedAt);
+}

@@ -1,0 +1,74 @@
+import { normalizePhone } from '@hearthcut/core/phone';
+import type { AdminStylist, AdminStylistQuery } from '@hearthcut/core/schemas/admin';
+import type { Page } from '@hearthcut/core/schemas/common';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { PartyRow } from '../bookings/parties';
+import type { Database, Tables } from '../database/connection';
+import { fetchNewestPage, fetchPage, instantKeySchema } from '../database/pagination';
+import { createNotFoundError, toContainsPattern } from '../database/rows';
+import { getAvatarUrl } from '../photos/photo-urls';
+import { getLicence, type StylistRow } from '../stylists/stylist-rows';
+
+type DirectoryRow = StylistRow & PartyRow & Pick<AdminStylist, 'licenceDuplicates'>;
+
+const licenceDuplicatesColumn = sql<AdminStylist['licenceDuplicates']>`to_json(array(
+  select json_build_object('id', holder.id, 'name', holder.name)
+  from stylist_profiles other join users holder on holder.id = other.user_id
+  where other.licence_key = stylist_profiles.licence_key and other.user_id <> stylist_profiles.user_id
+  limit 5
+))`.as('licenceDuplicates');
+
+function selectStylists(
+  db: Database,
+): SelectQueryBuilder<Tables, 'stylistProfiles' | 'users', DirectoryRow> {
+  return db
+    .selectFrom('stylistProfiles')
+    .innerJoin('users', 'users.id', 'userId')
+    .selectAll('stylistProfiles')
+    .select(['name', 'phone', 'photoId', licenceDuplicatesColumn])
+    .where('deletedAt', 'is', null);
+}
+
+function toAdminStylist(row: DirectoryRow): AdminStylist {
+  return { ...row, id: row.userId, photoUrl: getAvatarUrl(row.photoId), licence: getLicence(row) };
+}
+
+function matchesSearch(search: string): RawBuilder<boolean> {
+  return sql<boolean>`user_id in (
+    select id from users where chosen_role = 'stylist' and name ilike ${toContainsPattern(search)}
+    union all select id from users where phone = ${normalizePhone(search)}
+    union all select user_id from stylist_profiles where licence_key = to_licence_key(${search})
+  )`;
+}
+
+export async function getAdminStylist(db: Database, stylistId: string): Promise<AdminStylist> {
+  return toAdminStylist(
+    await selectStylists(db)
+      .where('userId', '=', stylistId)
+      .executeTakeFirstOrThrow(createNotFoundError),
+  );
+}
+
+export function searchStylists(
+  db: Database,
+  { search, status, cursor }: AdminStylistQuery,
+): Promise<Page<AdminStylist>> {
+  let query = selectStylists(db);
+  if (status) query = query.where('status', '=', status);
+  if (search) query = query.where(matchesSearch(search));
+  return fetchNewestPage(query, 'sequenceNumber', cursor, toAdminStylist);
+}
+
+export function listPendingLicences(
+  db: Database,
+  cursor: string | undefined,
+): Promise<Page<AdminStylist>> {
+  return fetchPage(selectStylists(db).where('status', '=', sql.lit('pending')), {
+    cursor,
+    columns: ['licenceSubmittedAt', 'userId'],
+    direction: 'asc',
+    keySchema: instantKeySchema,
+    getKey: (row) => [row.licenceSubmittedAt, row.userId],
+    toItem: toAdminStylist,
+  });
+}

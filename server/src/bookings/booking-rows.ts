@@ -1,0 +1,115 @@
+import type { PartyRole } from '@hearthcut/core/schemas/accounts';
+import {
+  expressionBuilder,
+  sql,
+  type AliasedRawBuilder,
+  type Expression,
+  type Selectable,
+  type SelectQueryBuilder,
+  type SqlBool,
+  type Updateable,
+} from 'kysely';
+import type { Viewer } from '../accounts/viewer';
+import type { Database, Tables } from '../database/connection';
+import { createNotFoundError } from '../database/rows';
+import type { UnitOfWork } from '../database/unit-of-work';
+import { lockStylist, type StylistRow } from '../stylists/stylist-rows';
+import { PARTY_ID_COLUMNS, type BookingIdentity, type PartyRow } from './parties';
+
+export interface BookingRow extends Selectable<Tables['bookings']>, Record<PartyRole, PartyRow> {
+  reviewRating: number | null;
+}
+
+export type BookingQuery<Row = BookingRow> = SelectQueryBuilder<Tables, 'bookings', Row>;
+export type BookingChanges = Updateable<Tables['bookings']>;
+
+const eb = expressionBuilder<Tables, 'bookings'>();
+
+function createPartyColumn<Role extends PartyRole>(role: Role): AliasedRawBuilder<PartyRow, Role> {
+  return sql<PartyRow>`(
+    select json_build_object('name', name, 'phone', phone, 'photoId', photo_id)
+    from users where users.id = ${sql.ref(`bookings.${PARTY_ID_COLUMNS[role]}`)}
+  )`.as(role);
+}
+
+export const partyColumns = [createPartyColumn('client'), createPartyColumn('stylist')] as const;
+
+const reviewRatingColumn = eb
+  .selectFrom('reviews')
+  .select('rating')
+  .whereRef('bookingId', '=', 'bookings.id')
+  .as('reviewRating');
+
+export const hasOpenDispute = sql<boolean>`exists (
+  select from disputes where booking_id = bookings.id and disputes.closed_at is null
+)`;
+
+export function involvesUser(userId: string): Expression<SqlBool> {
+  return eb('bookings.clientId', '=', userId).or('bookings.stylistId', '=', userId);
+}
+
+export function isBookingVisibleTo(viewer: Viewer): Expression<SqlBool> {
+  return viewer.role === 'admin' ? eb.lit(true) : eb(PARTY_ID_COLUMNS[viewer.role], '=', viewer.id);
+}
+
+export function selectBookings(db: Database): BookingQuery {
+  return db
+    .selectFrom('bookings')
+    .selectAll('bookings')
+    .select([...partyColumns, reviewRatingColumn]);
+}
+
+function selectVisibleBooking(db: Database, viewer: Viewer, bookingId: string): BookingQuery {
+  return selectBookings(db).where('id', '=', bookingId).where(isBookingVisibleTo(viewer));
+}
+
+export function getBookingRow(
+  db: Database,
+  viewer: Viewer,
+  bookingId: string,
+): Promise<BookingRow> {
+  return selectVisibleBooking(db, viewer, bookingId).executeTakeFirstOrThrow(createNotFoundError);
+}
+
+/** Every change to a booking, its payments, its disputes or its messages holds this lock. */
+export function lockBooking(
+  work: UnitOfWork,
+  viewer: Viewer,
+  bookingId: string,
+): Promise<BookingRow> {
+  return selectVisibleBooking(work.db, viewer, bookingId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+export function lockBookingAsSystem(work: UnitOfWork, bookingId: string): Promise<BookingRow> {
+  return selectBookings(work.db)
+    .where('id', '=', bookingId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+}
+
+/** Locks the stylist before the booking, as the lock order requires. */
+export async function lockBookingWithStylist(
+  work: UnitOfWork,
+  viewer: Viewer,
+  bookingId: string,
+): Promise<{ booking: BookingRow; stylist: StylistRow }> {
+  const { stylistId } = await getBookingRow(work.db, viewer, bookingId);
+  const stylist = await lockStylist(work, stylistId);
+  return { stylist, booking: await lockBooking(work, viewer, bookingId) };
+}
+
+export async function updateBooking(
+  work: UnitOfWork,
+  bookingId: string,
+  changes: BookingChanges,
+): Promise<void> {
+  await work.db.updateTable('bookings').set(changes).where('id', '=', bookingId).execute();
+}
+
+export function publishBookingChange(work: UnitOfWork, booking: BookingIdentity): void {
+  work.publishEvent([booking.clientId, booking.stylistId], 'booking:changed', {
+    bookingId: booking.id,
+  });
+}

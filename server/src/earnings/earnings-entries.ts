@@ -1,0 +1,106 @@
+import { getFirstName } from '@hearthcut/core/names';
+import { calculateStylistEarnings } from '@hearthcut/core/pricing';
+import type { Page } from '@hearthcut/core/schemas/common';
+import type { EarningsEntry } from '@hearthcut/core/schemas/earnings';
+import { toWallClock } from '@hearthcut/core/time-format';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { BookingRow } from '../bookings/booking-rows';
+import type { Database, Tables } from '../database/connection';
+import { fetchPage, instantKeySchema } from '../database/pagination';
+import type { StylistRow } from '../stylists/stylist-rows';
+
+type JobPrice = Pick<BookingRow, 'status' | 'subtotalCents' | 'travelFeeCents' | 'cancelFeeCents'>;
+
+interface Job extends JobPrice, Pick<BookingRow, 'ref' | 'items'> {
+  bookingId: string;
+  clientName: string;
+}
+
+export const isMoneyDue = sql<boolean>`due_cents > 0`;
+
+/** The stylist earns the whole of a late-cancel fee. */
+export function calculateJobEarnings(job: JobPrice, tipCents: number): number {
+  return job.status === 'completed' ? calculateStylistEarnings(job, tipCents) : job.cancelFeeCents;
+}
+
+function selectJobs(
+  db: Database,
+  stylistId: string,
+): SelectQueryBuilder<Tables, 'bookings' | 'users', Job> {
+  return db
+    .selectFrom('bookings')
+    .innerJoin('users', 'users.id', 'clientId')
+    .select(['bookings.id as bookingId', 'ref', 'items', 'users.name as clientName'])
+    .select(['bookings.status', 'subtotalCents', 'travelFeeCents', 'cancelFeeCents'])
+    .where('bookings.stylistId', '=', stylistId);
+}
+
+function toJobEntry(job: Job, tipCents: number, date: string): EarningsEntry {
+  const isVisit = job.status === 'completed';
+  return {
+    id: job.bookingId,
+    kind: isVisit ? 'visit' : 'late_cancel_fee',
+    bookingId: job.bookingId,
+    ref: job.ref,
+    clientName: getFirstName(job.clientName),
+    serviceNames: job.items.map((item) => item.nameSnapshot),
+    date,
+    amountCents: calculateJobEarnings(job, tipCents),
+    servicesCents: isVisit ? job.subtotalCents : 0,
+    travelCents: isVisit ? job.travelFeeCents : 0,
+    tipCents,
+  };
+}
+
+/** Payments and refunds from `period.start` up to but excluding `period.end`, by date. */
+export async function listEarningsEntries(
+  db: Database,
+  { userId, timeZone }: StylistRow,
+  period: { start: Date; end: Date },
+): Promise<EarningsEntry[]> {
+  const payments = await selectJobs(db, userId)
+    .innerJoin('payments', 'payments.bookingId', 'bookings.id')
+    .select((eb) => ['tipCents', eb.ref('paidAt').$notNull().as('paidAt')])
+    .where('payments.status', '<>', 'failed')
+    .where('paidAt', '>=', period.start)
+    .where('paidAt', '<', period.end)
+    .orderBy('paidAt')
+    .execute();
+  const refunds = await selectJobs(db, userId)
+    .innerJoin('refunds', 'refunds.bookingId', 'bookings.id')
+    .select(['refunds.id', 'stylistShareCents', 'refunds.createdAt'])
+    .where('refunds.stylistId', '=', userId)
+    .where('refunds.status', '=', 'settled')
+    .where('refunds.createdAt', '>=', period.start)
+    .where('refunds.createdAt', '<', period.end)
+    .orderBy('sequenceNumber')
+    .execute();
+
+  const paymentEntries = payments.map((job) =>
+    toJobEntry(job, job.tipCents, toWallClock(job.paidAt, timeZone).date),
+  );
+  const refundEntries = refunds.map((refund): EarningsEntry => ({
+    ...toJobEntry(refund, 0, toWallClock(refund.createdAt, timeZone).date),
+    id: refund.id,
+    kind: 'refund',
+    amountCents: -refund.stylistShareCents,
+    servicesCents: 0,
+    travelCents: 0,
+  }));
+  return [...paymentEntries, ...refundEntries].sort((a, b) => a.date.localeCompare(b.date));
+}
+
+export function listAwaitingEntries(
+  db: Database,
+  { userId, timeZone }: StylistRow,
+  cursor: string | undefined,
+): Promise<Page<EarningsEntry>> {
+  return fetchPage(selectJobs(db, userId).select('startAt').where(isMoneyDue), {
+    cursor,
+    columns: ['startAt', 'bookings.id'],
+    direction: 'desc',
+    keySchema: instantKeySchema,
+    getKey: (job) => [job.startAt, job.bookingId],
+    toItem: (job) => toJobEntry(job, 0, toWallClock(job.startAt, timeZone).date),
+  });
+}

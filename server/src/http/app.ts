@@ -1,0 +1,79 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import { MINUTE_MS } from '@hearthcut/core/durations';
+import { LIMITS } from '@hearthcut/core/limits';
+import { SERVER_TIME_HEADER } from '@hearthcut/core/schemas/common';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import { randomUUID } from 'node:crypto';
+import type { IncomingMessage, Server, ServerResponse } from 'node:http';
+import type { AppContext } from '../context';
+import { createNotFoundError } from '../database/rows';
+import { enforceAccessRules } from './access';
+import { sendErrorReply } from './error-replies';
+
+export type App = FastifyInstance<
+  Server,
+  IncomingMessage,
+  ServerResponse,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+const MAX_JSON_BODY_BYTES = 64 * 1024;
+const REQUEST_ID_HEADER = 'x-request-id';
+
+/** The HTTP server with its plugins and hooks, and no routes yet. */
+export async function createApp(context: AppContext): Promise<App> {
+  const { settings } = context;
+  const app = Fastify({
+    loggerInstance: context.logger as FastifyBaseLogger,
+    genReqId: () => randomUUID(),
+    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: 5 * MINUTE_MS,
+    frameworkErrors: sendErrorReply,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendErrorReply);
+  app.setNotFoundHandler(() => {
+    throw createNotFoundError();
+  });
+
+  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  await app.register(cors, {
+    origin: settings.CORS_ORIGINS,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: [SERVER_TIME_HEADER, REQUEST_ID_HEADER, 'content-disposition', 'retry-after'],
+    maxAge: 7200,
+  });
+  await app.register(multipart, { limits: { fileSize: LIMITS.maxPhotoBytes, files: 1, parts: 5 } });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Hearthcut API', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.headers({
+      [REQUEST_ID_HEADER]: request.id,
+      [SERVER_TIME_HEADER]: context.clock.now().toISOString(),
+      'cache-control': 'no-store',
+    });
+    done();
+  });
+  enforceAccessRules(app, context);
+  return app;
+}

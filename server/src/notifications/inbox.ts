@@ -1,0 +1,46 @@
+import type { Page } from '@hearthcut/core/schemas/common';
+import {
+  MAX_UNREAD_COUNT,
+  type InboxItem,
+  type UnreadCounts,
+} from '@hearthcut/core/schemas/notifications';
+import { sql } from 'kysely';
+import type { Database } from '../database/connection';
+import { fetchNewestPage } from '../database/pagination';
+import { countUpTo, withIsoCreatedAt } from '../database/rows';
+
+export function listInbox(
+  db: Database,
+  userId: string,
+  cursor: string | undefined,
+): Promise<Page<InboxItem>> {
+  const query = db
+    .selectFrom('notifications')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('kind', '<>', 'message');
+  return fetchNewestPage(query, 'sequenceNumber', cursor, withIsoCreatedAt);
+}
+
+export async function markInboxRead(db: Database, userId: string): Promise<void> {
+  await db
+    .updateTable('notifications')
+    .set({ isRead: true })
+    .where('userId', '=', userId)
+    .where(sql<boolean>`not is_read`)
+    .execute();
+}
+
+export function getUnreadCounts(db: Database, userId: string): Promise<UnreadCounts> {
+  const notificationCount = countUpTo(
+    MAX_UNREAD_COUNT,
+    sql`select from notifications where user_id = ${userId} and not is_read`,
+  );
+  const messageCount = sql<number>`(
+    select least(coalesce(sum(unread_count), 0), ${sql.lit(MAX_UNREAD_COUNT)})
+    from conversations where user_id = ${userId} and unread_count > 0
+  )`;
+  return db
+    .selectNoFrom([notificationCount.as('notificationCount'), messageCount.as('messageCount')])
+    .executeTakeFirstOrThrow();
+}

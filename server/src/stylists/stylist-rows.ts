@@ -1,0 +1,61 @@
+import { calculateDistanceKm, type Point } from '@hearthcut/core/geo';
+import type { Licence } from '@hearthcut/core/schemas/stylist-settings';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
+import type { Database, Tables } from '../database/connection';
+import { createNotFoundError } from '../database/rows';
+import type { UnitOfWork } from '../database/unit-of-work';
+import { toPhoto } from '../photos/photo-urls';
+
+export type StylistRow = Selectable<Tables['stylistProfiles']>;
+
+export function getStylistRow(db: Database, stylistId: string): Promise<StylistRow> {
+  return db
+    .selectFrom('stylistProfiles')
+    .selectAll()
+    .where('userId', '=', stylistId)
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+/** Serialises changes to one stylist's calendar: the overlap constraint alone can deadlock. */
+export function lockStylist(work: UnitOfWork, stylistId: string): Promise<StylistRow> {
+  return work.db
+    .selectFrom('stylistProfiles')
+    .selectAll()
+    .where('userId', '=', stylistId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+/** A block looks the same to the client as a stylist who is not approved. */
+export function isBookableBy(clientId: string): RawBuilder<boolean> {
+  return sql<boolean>`(
+    stylist_profiles.status = 'approved' and not exists (
+      select from client_records
+      where client_id = ${clientId} and stylist_id = stylist_profiles.user_id and is_blocked
+    )
+  )`;
+}
+
+export function getBase({
+  baseLat,
+  baseLng,
+}: Pick<StylistRow, 'baseLat' | 'baseLng'>): Point | null {
+  return baseLat === null || baseLng === null ? null : { lat: baseLat, lng: baseLng };
+}
+
+/** Infinite for a stylist who has no base. */
+export function getDistanceFromBaseKm(stylist: StylistRow, point: Point): number {
+  const base = getBase(stylist);
+  return base ? calculateDistanceKm(base, point) : Infinity;
+}
+
+export function getLicence(stylist: StylistRow): Licence | null {
+  const { licenceNumber, licenceRegion, licencePhotoId, licenceSubmittedAt } = stylist;
+  if (!licenceNumber || !licenceRegion || !licencePhotoId || !licenceSubmittedAt) return null;
+  return {
+    number: licenceNumber,
+    region: licenceRegion,
+    photo: toPhoto(licencePhotoId),
+    submittedAt: licenceSubmittedAt.toISOString(),
+  };
+}
