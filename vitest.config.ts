@@ -1,0 +1,23 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    // Each worker's API opens about 16 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: 3,
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    restoreMocks: true,
+    expect: { requireAssertions: true },
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['{core,server}/src/**/*.test.ts', '{dev,test,bench}/**/*.test.ts'],
+          exclude: ['**/node_modules/**', 'test/bundles/**', 'test/screens/**'],
+        },
+      },
+      { extends: true, test: { name: 'bundles', include: ['test/bundles/*.test.ts'] } },
+    ],
+  },
+});
