@@ -25,7 +25,7 @@ export type ServiceKey = keyof typeof SERVICES;
 /** A stylist's services, with each price in pence. */
 export type PriceList = Partial<Record<ServiceKey, number>>;
 
-export function listServices(priceList: PriceList): (ServiceInput & { key: ServiceKey })[] {
+export function expandPriceList(priceList: PriceList): (ServiceInput & { key: ServiceKey })[] {
   const entries = Object.entries(priceList) as [ServiceKey, number][];
   return entries.map(([key, priceCents]) => ({ ...SERVICES[key], key, priceCents }));
 }

@@ -11,7 +11,7 @@ export const LONDON_STYLISTS = {
     travel: { radiusKm: 12, travelFeeCents: 500 },
     hours: 'everyDay',
     prices: { cut: 4000, balayage: 12000, kidsCut: 1800, blowDry: 3000, curlyCut: 5500 },
-    ratings: [5, 5, 5, 4, 5, 5, 5, 5, 5, 5, 5, 5],
+    ratings: [5, 5, 5, 4, 5, 5, 5, 5, 5, 5, 5, 5, 4, 5, 5, 5, 5, 5, 5, 5, 5, 5],
   },
   marcus: {
     name: 'Marcus Bell',
