@@ -1,7 +1,7 @@
 import { calculateDistanceKm, type Point } from '@hearthcut/core/geo';
 import { splitWords } from './address-words';
 import { COUNTY_ALIASES } from './county-aliases';
-import ukTowns from './data/uk-towns.json';
+import ukTowns from './data/uk-towns.json' with { type: 'json' };
 
 export interface Town extends Point {
   name: string;

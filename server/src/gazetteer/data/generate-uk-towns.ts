@@ -26,7 +26,7 @@ function convertCity(city: City): Town[] {
   if (city.country !== 'GB' || !nation || !council || STREET_NAME.test(city.name)) return [];
   return [
     {
-      name: city.name.replace(/ County Borough$/, ''),
+      name: city.name.replace(/ County Borough$|,.*/, ''),
       county: council.replace(COUNCIL_PREFIX, '').replace(COUNCIL_SUFFIX, ''),
       nation,
       lat: Number(city.lat),
