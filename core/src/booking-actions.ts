@@ -13,6 +13,7 @@ import {
   quoteCancelFee,
   TRANSITION_NAMES,
   TRANSITIONS,
+  UNFINISHED_STATUSES,
 } from './lifecycle';
 import type { PartyRole, Role } from './schemas/accounts';
 import type { BookingAction, BookingActionType } from './schemas/bookings';
@@ -50,6 +51,11 @@ function listClientActions(booking: BookingActionState, now: Date): BookingActio
   return [];
 }
 
+/** Includes `confirmed` from the time departure opens: a stylist may arrive without saying so. */
+function isVisitCurrent(booking: BookingActionState, now: Date): boolean {
+  return hasStatus(booking, UNFINISHED_STATUSES) && !getOpeningTime('depart', booking.startAt, now);
+}
+
 /** What `role` can do with the booking at `now`. An action with `opensAt` is not open yet. */
 export function listBookingActions(
   booking: BookingActionState,
@@ -64,9 +70,7 @@ export function listBookingActions(
   if (role === 'client') actions.push(...listClientActions(booking, now));
   if (isMessagingOpen(booking, now)) actions.push({ type: 'message' });
   if (isReportingOpen(booking, now)) actions.push({ type: 'report_problem' });
-  if (hasStatus(booking, ['on_the_way', 'arrived', 'in_progress'])) {
-    actions.push({ type: 'report_safety' });
-  }
+  if (isVisitCurrent(booking, now)) actions.push({ type: 'report_safety' });
   return actions;
 }
 
