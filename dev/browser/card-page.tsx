@@ -1,15 +1,13 @@
 import { useEffect, type ReactElement } from 'react';
-import { Pressable, Text, View } from 'react-native';
-import { colors, fontFamilies } from '../../mobile/constants/theme';
 import type { CardPagePort, CardPageResult } from '../../mobile/lib/device/ports';
-import { FrameDialog, showSystemDialog } from './frame-dialog';
+import { showSystemSheet, SystemSheet } from './system-sheet';
 
-interface CardPageDialogProps {
+interface CardPageSheetProps {
   url: string;
   onClose: (result: CardPageResult) => void;
 }
 
-function CardPageDialog({ url, onClose }: CardPageDialogProps): ReactElement {
+function CardPageSheet({ url, onClose }: CardPageSheetProps): ReactElement {
   const { origin, host } = new URL(url);
 
   // A frame cannot redirect to the app's scheme, so the dev card page posts a message instead.
@@ -22,22 +20,12 @@ function CardPageDialog({ url, onClose }: CardPageDialogProps): ReactElement {
   }, [origin, onClose]);
 
   return (
-    <FrameDialog label="Add a card" onCancel={() => onClose('dismissed')}>
-      <View style={{ flexDirection: 'row', gap: 16, padding: 16, backgroundColor: colors.bar }}>
-        <Pressable role="button" onPress={() => onClose('dismissed')}>
-          <Text style={{ color: colors.accent, fontFamily: fontFamilies.bold }}>Close</Text>
-        </Pressable>
-        <Text style={{ color: colors.secondary, fontFamily: fontFamilies.regular }}>{host}</Text>
-      </View>
-      <iframe
-        title="Card page"
-        src={url}
-        style={{ flex: 1, border: 0, background: colors.ground }}
-      />
-    </FrameDialog>
+    <SystemSheet title="Add a card" subtitle={host} onClose={() => onClose('dismissed')}>
+      <iframe title="Card page" src={url} style={{ height: '100vh', minHeight: 0, border: 0 }} />
+    </SystemSheet>
   );
 }
 
 export const cardPage: CardPagePort = {
-  openCardPage: (url) => showSystemDialog((close) => <CardPageDialog url={url} onClose={close} />),
+  openCardPage: (url) => showSystemSheet((close) => <CardPageSheet url={url} onClose={close} />),
 };

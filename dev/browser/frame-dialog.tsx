@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { createPortal } from 'react-dom';
-import { createRoot } from 'react-dom/client';
 
 export const PHONE_FRAME_ID = 'phone-frame';
 
 function openOverFrame(dialog: HTMLDialogElement): () => void {
   function alignWithFrame(): void {
     const frame = document.getElementById(PHONE_FRAME_ID) ?? document.body;
+    dialog.style.borderRadius = getComputedStyle(frame).borderRadius;
     const bounds = frame.getBoundingClientRect();
     for (const property of ['top', 'left', 'width', 'height'] as const) {
       dialog.style[property] = `${bounds[property]}px`;
@@ -35,7 +35,7 @@ export function FrameDialog({ label, onCancel, children }: FrameDialogProps): Re
     <dialog
       ref={openOverFrame}
       aria-label={label}
-      onCancel={onCancel}
+      onCancel={() => onCancel()}
       style={{
         display: 'flex',
         flexDirection: 'column',
@@ -45,6 +45,7 @@ export function FrameDialog({ label, onCancel, children }: FrameDialogProps): Re
         padding: 0,
         border: 0,
         outline: 0,
+        overflow: 'hidden',
         background: 'transparent',
         colorScheme: 'dark',
       }}
@@ -53,14 +54,4 @@ export function FrameDialog({ label, onCancel, children }: FrameDialogProps): Re
     </dialog>,
     document.body,
   );
-}
-
-/** Mounts a dialog outside the app, as the system would, and resolves when it calls `close`. */
-export async function showSystemDialog<Result>(
-  renderDialog: (close: (result: Result) => void) => ReactElement,
-): Promise<Result> {
-  const root = createRoot(document.createElement('div'));
-  const result = await new Promise<Result>((resolve) => root.render(renderDialog(resolve)));
-  root.unmount();
-  return result;
 }

@@ -1,31 +1,20 @@
-import type { ReactElement } from 'react';
-import { Text } from 'react-native';
-import { colors, fontFamilies } from '../../mobile/constants/theme';
-import { PickerSheet } from '../../mobile/lib/device/picker-sheet';
+import { Text } from '../../mobile/components/common/text';
 import type { SharingPort } from '../../mobile/lib/device/ports';
-import { FrameDialog, showSystemDialog } from './frame-dialog';
-
-function ShareDialog({ text, onClose }: { text: string; onClose: () => void }): ReactElement {
-  return (
-    <FrameDialog label="Share" onCancel={onClose}>
-      <PickerSheet
-        title="Share"
-        confirmLabel="Copy"
-        cancelLabel="Close"
-        onConfirm={() => navigator.clipboard.writeText(text).then(onClose)}
-        onCancel={onClose}
-      >
-        <Text selectable style={{ color: colors.text, fontFamily: fontFamilies.regular }}>
-          {text}
-        </Text>
-      </PickerSheet>
-    </FrameDialog>
-  );
-}
+import { showSystemSheet, SystemSheet } from './system-sheet';
 
 export const sharing: SharingPort = {
   async shareText(text) {
-    await showSystemDialog<void>((close) => <ShareDialog text={text} onClose={close} />);
+    await showSystemSheet<void>((close) => (
+      <SystemSheet
+        title="Share"
+        subtitle="On a phone, you choose an app to send this with."
+        onClose={close}
+      >
+        <Text selectable variant="row" className="p-4 pb-8">
+          {text}
+        </Text>
+      </SystemSheet>
+    ));
   },
 
   async shareFile({ name, mimeType, bytes }) {

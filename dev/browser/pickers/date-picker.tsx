@@ -1,9 +1,9 @@
 import { addDays, getWeekStart } from '@hearthcut/core/calendar-dates';
 import { formatDate } from '@hearthcut/core/time-format';
 import { useState, type ReactElement } from 'react';
-import { Text, View } from 'react-native';
-import { IconButton } from 'react-native-paper';
-import { colors, fontFamilies } from '../../../mobile/constants/theme';
+import { View } from 'react-native';
+import { IconButton } from '../../../mobile/components/common/icon-button';
+import { Text } from '../../../mobile/components/common/text';
 import { clampDate } from '../../../mobile/lib/device/clamp-date';
 import { PickerSheet } from '../../../mobile/lib/device/picker-sheet';
 import type { DatePickerProps } from '../../../mobile/lib/device/ports';
@@ -40,33 +40,31 @@ export function DatePicker({
   return (
     <FrameDialog label={sheetProps.title} onCancel={sheetProps.onCancel}>
       <PickerSheet {...sheetProps} onConfirm={() => onConfirm(selectedDate)}>
-        <View
-          style={{ flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' }}
-        >
+        <View className="flex-row items-center justify-between">
           <IconButton
             icon="chevron-left"
-            accessibilityLabel="Previous month"
-            disabled={isOutOfRange(previousMonthEnd)}
+            label="Previous month"
+            isDisabled={isOutOfRange(previousMonthEnd)}
             onPress={() => setMonthStart(getMonthStart(previousMonthEnd))}
           />
-          <Text style={{ color: colors.text, fontFamily: fontFamilies.bold }}>
+          <Text variant="row" isBold>
             {formatDate(monthStart, 'monthYear')}
           </Text>
           <IconButton
             icon="chevron-right"
-            accessibilityLabel="Next month"
-            disabled={isOutOfRange(nextMonthStart)}
+            label="Next month"
+            isDisabled={isOutOfRange(nextMonthStart)}
             onPress={() => setMonthStart(nextMonthStart)}
           />
         </View>
-        <View aria-hidden style={{ flexDirection: 'row' }}>
+        <View aria-hidden className="flex-row">
           {dates.slice(0, DAYS_PER_WEEK).map((date) => (
-            <Text key={date} style={{ flex: 1, textAlign: 'center', color: colors.secondary }}>
+            <Text key={date} variant="meta" color="secondary" className="flex-1 text-center">
               {formatDate(date, 'weekday')}
             </Text>
           ))}
         </View>
-        <View role="radiogroup" aria-label="Day" style={{ flexDirection: 'row', flexWrap: 'wrap' }}>
+        <View role="radiogroup" aria-label="Day" className="flex-row flex-wrap">
           {dates.map((date) => (
             <PickerOption
               key={date}

@@ -1,12 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, Text } from 'react-native';
-import {
-  colors,
-  fontFamilies,
-  fontSizes,
-  MIN_TOUCH_TARGET,
-  radii,
-} from '../../../mobile/constants/theme';
+import { Text } from '../../../mobile/components/common/text';
+import { Touchable } from '../../../mobile/components/common/touchable';
 
 interface PickerOptionProps {
   text: string;
@@ -27,33 +21,18 @@ export function PickerOption({
   onPress,
 }: PickerOptionProps): ReactElement {
   return (
-    <Pressable
+    <Touchable
       role="radio"
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      style={[
-        styles.option,
-        { width: `${100 / columnCount}%` },
-        isSelected && styles.selected,
-        isDisabled && styles.disabled,
-      ]}
+      style={{ width: `${100 / columnCount}%`, minWidth: 0 }}
+      className={`items-center justify-center rounded-card ${isSelected ? 'bg-accent' : ''} ${isDisabled ? 'opacity-30' : ''}`}
     >
-      <Text style={[styles.text, isSelected && styles.selectedText]}>{text}</Text>
-    </Pressable>
+      <Text variant="row" color={isSelected ? 'ground' : 'text'} isBold={isSelected}>
+        {text}
+      </Text>
+    </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  option: {
-    height: MIN_TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.card,
-  },
-  selected: { backgroundColor: colors.accent },
-  disabled: { opacity: 0.3 },
-  text: { ...fontSizes.row, fontFamily: fontFamilies.regular, color: colors.text },
-  selectedText: { fontFamily: fontFamilies.bold, color: colors.ground },
-});

@@ -2,6 +2,7 @@ import { MINUTES_PER_DAY } from '@hearthcut/core/durations';
 import { formatMinuteOfDay } from '@hearthcut/core/time-format';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Divider } from '../../../mobile/components/common/divider';
 import { PickerSheet } from '../../../mobile/lib/device/picker-sheet';
 import { TIME_PICKER_STEP_MIN, type TimePickerProps } from '../../../mobile/lib/device/ports';
 import { FrameDialog } from '../frame-dialog';
@@ -26,11 +27,7 @@ export function TimePicker({
   return (
     <FrameDialog label={sheetProps.title} onCancel={sheetProps.onCancel}>
       <PickerSheet {...sheetProps} onConfirm={() => onConfirm(minuteOfDay)}>
-        <View
-          role="radiogroup"
-          aria-label="Hour"
-          style={{ flexDirection: 'row', flexWrap: 'wrap' }}
-        >
+        <View role="radiogroup" aria-label="Hour" className="flex-row flex-wrap">
           {HOUR_STARTS_MIN.map((hourStart) => (
             <PickerOption
               key={hourStart}
@@ -41,7 +38,8 @@ export function TimePicker({
             />
           ))}
         </View>
-        <View role="radiogroup" aria-label="Minutes" style={{ flexDirection: 'row' }}>
+        <Divider />
+        <View role="radiogroup" aria-label="Minutes" className="flex-row">
           {MINUTE_OFFSETS.map((offset) => (
             <PickerOption
               key={offset}

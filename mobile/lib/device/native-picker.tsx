@@ -1,7 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Modal, Platform } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../constants/theme';
 import { PickerSheet } from './picker-sheet';
 import { TIME_PICKER_STEP_MIN, type PickerProps } from './ports';
@@ -22,11 +21,10 @@ function IosPicker({
   ...sheetProps
 }: NativePickerProps): ReactElement {
   const [value, setValue] = useState(initialValue);
-  const insets = useSafeAreaInsets();
 
   return (
     <Modal transparent animationType="fade" onRequestClose={sheetProps.onCancel}>
-      <PickerSheet {...sheetProps} bottomInset={insets.bottom} onConfirm={() => onConfirm(value)}>
+      <PickerSheet {...sheetProps} onConfirm={() => onConfirm(value)}>
         <DateTimePicker
           mode={mode}
           display={mode === 'date' ? 'inline' : 'spinner'}

@@ -1,67 +1,46 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
-import { colors, fontFamilies, fontSizes, radii, spacing } from '../../constants/theme';
+import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/common/button';
+import { ButtonRow } from '../../components/common/button-row';
+import { Text } from '../../components/common/text';
+import { spacing } from '../../constants/theme';
 
 interface PickerSheetProps {
   title: string;
   confirmLabel: string;
   cancelLabel: string;
-  bottomInset?: number;
   onConfirm: () => void;
   onCancel: () => void;
   children: ReactNode;
 }
 
+/** Unlike the kit's Sheet, this has no pan gesture, which would compete with a picker's wheels. */
 export function PickerSheet({
   title,
   confirmLabel,
   cancelLabel,
-  bottomInset = 0,
   onConfirm,
   onCancel,
   children,
 }: PickerSheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
   return (
-    <View style={styles.backdrop}>
-      <Pressable aria-hidden tabIndex={-1} style={styles.dismissArea} onPress={onCancel} />
-      <View style={[styles.sheet, { paddingBottom: bottomInset + spacing.large }]}>
-        <Text role="heading" style={styles.title}>
+    <View className="flex-1 bg-scrim/60">
+      <Pressable aria-hidden tabIndex={-1} className="flex-1" onPress={() => onCancel()} />
+      <View
+        className="gap-3 rounded-t-dialog bg-raised px-4 pt-4"
+        style={{ paddingBottom: insets.bottom + spacing.large }}
+      >
+        <Text role="heading" variant="header">
           {title}
         </Text>
         {children}
-        <View style={styles.actions}>
-          <Pressable role="button" style={styles.button} onPress={onCancel}>
-            <Text style={styles.label}>{cancelLabel}</Text>
-          </Pressable>
-          <Pressable role="button" style={[styles.button, styles.confirm]} onPress={onConfirm}>
-            <Text style={[styles.label, { color: colors.ground }]}>{confirmLabel}</Text>
-          </Pressable>
-        </View>
+        <ButtonRow>
+          <Button label={cancelLabel} variant="muted" onPress={onCancel} />
+          <Button label={confirmLabel} onPress={onConfirm} />
+        </ButtonRow>
       </View>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: `${colors.scrim}99` },
-  dismissArea: { flex: 1 },
-  sheet: {
-    gap: spacing.medium,
-    padding: spacing.large,
-    borderTopLeftRadius: radii.dialog,
-    borderTopRightRadius: radii.dialog,
-    backgroundColor: colors.raised,
-  },
-  title: { ...fontSizes.header, fontFamily: fontFamilies.bold, color: colors.text },
-  actions: { flexDirection: 'row', gap: spacing.small },
-  button: {
-    flex: 1,
-    alignItems: 'center',
-    padding: spacing.medium,
-    borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.outline,
-  },
-  confirm: { borderColor: colors.accent, backgroundColor: colors.accent },
-  label: { ...fontSizes.row, fontFamily: fontFamilies.bold, color: colors.text },
-});
