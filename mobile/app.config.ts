@@ -8,7 +8,8 @@ const GROUND_COLOR = '#151618';
 const ACCENT_COLOR = '#f05e23';
 
 // Build settings. The API's address, EXPO_PUBLIC_API_URL, is inlined by the bundler in index.tsx.
-const { GOOGLE_MAPS_API_KEY, GOOGLE_SERVICES_FILE } = process.env;
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
+const GOOGLE_SERVICES_FILE = process.env.GOOGLE_SERVICES_FILE;
 
 const PERMISSION_TEXTS = {
   location:
