@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabScreen } from '../../components/common/screen';
-
-export default function MessagesRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tabs.messages')} />;
-}
+export { ConversationsScreen as default } from '../../components/messages/conversations-screen';
