@@ -3,7 +3,11 @@ import * as z from 'zod';
 import { preferencesSchema } from '../preferences-slice';
 import { redactSavedData } from './redaction';
 import { savedDataSchema } from './saved-data-slice';
-import { INSTALL_MARKER_KEY, SNAPSHOT_KEY_PREFIX } from './storage-keys';
+
+const INSTALL_MARKER_KEY = 'hearthcut/installed';
+
+/** Followed by the user's id. */
+const SNAPSHOT_KEY_PREFIX = 'hearthcut/snapshot/';
 
 const snapshotSchema = z.object({
   savedData: savedDataSchema,

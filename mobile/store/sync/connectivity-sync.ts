@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@hearthcut/core/durations';
+import { MINUTE_MS, SECOND_MS } from '@hearthcut/core/durations';
 import NetInfo from '@react-native-community/netinfo';
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { AppState } from 'react-native';
@@ -32,9 +32,11 @@ export function syncConnectivity(): AppThunk<Unsubscribe> {
       }
 
       function applyClockOffset(clockOffsetMs: number): void {
+        const { session, connection } = getState();
+        const hasJumped = Math.abs(clockOffsetMs - connection.clockOffsetMs) > MINUTE_MS;
         dispatch(connectionChanged({ clockOffsetMs }));
         // The actions of a booking depend on the time at which it was fetched.
-        if (getState().session.user) dispatch(baseApi.util.invalidateTags(listBookingTags()));
+        if (session.user && hasJumped) dispatch(baseApi.util.invalidateTags(listBookingTags()));
       }
 
       // The background task may have used the transport before the store existed.
