@@ -31,7 +31,14 @@ const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
     .toUpperCase()
     .refine(isCentBasedCurrency, 'must be an ISO 4217 code with two decimal places')
     .default('GBP'),
-  TRUSTED_PROXIES: listSchema.pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]))),
+  TRUSTED_PROXIES: listSchema.pipe(
+    z.array(
+      z.union(
+        [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+        'must be an IP address or a CIDR range',
+      ),
+    ),
+  ),
   CORS_ORIGINS: listSchema,
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   DATABASE_POOL_SIZE: countSchema.default(10),

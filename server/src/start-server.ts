@@ -10,7 +10,7 @@ import { registerRoutes } from './http/routes';
 import { startWorker } from './jobs/worker';
 import { createLogger } from './logger';
 import type { Ports } from './ports';
-import { createEventHub } from './realtime/event-hub';
+import { startEventHub } from './realtime/event-hub';
 import { serveSockets } from './realtime/serve-sockets';
 import type { Settings } from './settings';
 
@@ -34,7 +34,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   await migrateDatabase(settings.DATABASE_URL, logger);
 
   const pool = createPool(settings.DATABASE_URL, logger, { max: settings.DATABASE_POOL_SIZE });
-  const eventHub = createEventHub(settings, logger);
+  const eventHub = await startEventHub(settings, logger);
   const context: AppContext = {
     ...ports,
     geocoder: ports.geocoder ?? createGazetteer(pool),
@@ -50,14 +50,19 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   await options.extendApp?.(app, context);
   registerRoutes(app, context);
   serveSockets(eventHub.io, app, context);
-  const url = await app.listen({ host: settings.HOST, port: settings.PORT });
   const worker = await startWorker(context);
 
   async function stop(): Promise<void> {
-    await app.close();
-    await worker.stop();
+    await Promise.all([app.close(), worker.stop()]);
     await eventHub.close();
     await pool.end();
   }
-  return { url, context, stop };
+
+  try {
+    // Last, so that a healthy reply means that everything has started.
+    return { url: await app.listen({ host: settings.HOST, port: settings.PORT }), context, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
 }

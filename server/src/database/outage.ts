@@ -1,5 +1,6 @@
 // SQLSTATE classes: connection exception, insufficient resources and operator intervention.
-const OUTAGE_CODE = /^(08|53|57)|^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND)$/;
+const OUTAGE_CODE =
+  /^(08|53|57)|^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)$/;
 
 // node-postgres raises these without a code.
 const OUTAGE_MESSAGE =

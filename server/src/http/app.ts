@@ -17,7 +17,8 @@ import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import type { AppContext } from '../context';
 import { createNotFoundError } from '../database/rows';
 import { enforceAccessRules } from './access';
-import { sendErrorReply } from './error-replies';
+import { drainConnectionsOnClose } from './connection-draining';
+import { sendErrorReply, sendProtocolErrorReply } from './error-replies';
 
 export type App = FastifyInstance<
   Server,
@@ -30,6 +31,16 @@ export type App = FastifyInstance<
 const MAX_JSON_BODY_BYTES = 64 * 1024;
 const REQUEST_ID_HEADER = 'x-request-id';
 
+/** Many HTTP clients send a JSON content type with every POST, with or without a body. */
+function acceptEmptyJsonBodies(app: App): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
+  );
+}
+
 /** The HTTP server with its plugins and hooks, and no routes yet. */
 export async function createApp(context: AppContext): Promise<App> {
   const { settings } = context;
@@ -40,8 +51,13 @@ export async function createApp(context: AppContext): Promise<App> {
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: 5 * MINUTE_MS,
     frameworkErrors: sendErrorReply,
+    clientErrorHandler: sendProtocolErrorReply,
+    // A request on an open connection is still served, because the pool closes after the app.
+    return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
+  drainConnectionsOnClose(app);
+  acceptEmptyJsonBodies(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendErrorReply);

@@ -1,5 +1,7 @@
 import { DomainError, type FieldErrors } from '@hearthcut/core/errors';
 import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import { isDatabaseOutage } from '../database/outage';
 import { RateLimitError } from './rate-limiter';
 
@@ -33,4 +35,18 @@ export function sendErrorReply(
   const error = toDomainError(thrown, request.log);
   if (error instanceof RateLimitError) reply.header('retry-after', error.retryAfterSeconds);
   reply.status(error.httpStatus).send(error.toBody());
+}
+
+/** Answers bytes that Node's HTTP parser rejected, for which there is no request or reply object. */
+export function sendProtocolErrorReply({ code }: NodeJS.ErrnoException, socket: Socket): void {
+  const error = new DomainError(code === 'HPE_HEADER_OVERFLOW' ? 'too_large' : 'invalid_input');
+  const body = JSON.stringify(error.toBody());
+  const head = [
+    `HTTP/1.1 ${error.httpStatus} ${STATUS_CODES[error.httpStatus]}`,
+    'connection: close',
+    'content-type: application/json; charset=utf-8',
+    `content-length: ${Buffer.byteLength(body)}`,
+  ];
+  if (socket.writable) socket.write(`${head.join('\r\n')}\r\n\r\n${body}`);
+  socket.destroy();
 }

@@ -3,6 +3,7 @@ import type {
   ServerEventPayloads,
 } from '@hearthcut/core/schemas/socket-events';
 import { createAdapter } from '@socket.io/postgres-adapter';
+import { once } from 'node:events';
 import type { Pool, PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import { Server, type DefaultEventsMap } from 'socket.io';
@@ -45,24 +46,31 @@ function releaseEndedClients(pool: Pool): void {
   });
 }
 
-export function createEventHub(settings: Settings, logger: Logger): EventHub {
+/** Resolves once this process hears the events of the others. */
+export async function startEventHub(settings: Settings, logger: Logger): Promise<EventHub> {
   // One connection listens and one notifies, which keeps this process's events in order.
   const pool = createPool(settings.DATABASE_URL, logger, { max: 2 });
   releaseEndedClients(pool);
 
   const errorHandler = (err: Error): void => logger.warn({ err }, 'socket event not relayed');
+  const adapter = createAdapter(pool, { errorHandler });
+  const [listeningClient] = await once(pool, 'acquire');
   const io: SocketServer = new Server({
-    adapter: createAdapter(pool, { errorHandler }),
+    adapter,
     cors: { origin: settings.CORS_ORIGINS },
     maxHttpBufferSize: MAX_PACKET_BYTES,
     serveClient: false,
   });
+  // Waits for LISTEN: an adapter closed before then never releases its client.
+  await once(listeningClient, 'drain');
 
   return {
     io,
     publishEvent: (userIds, name: string, payload) => void io.to(userIds).emit(name, payload),
     close: async () => {
       await io.close();
+      // Queued behind the unsent events, which ending the pool would discard.
+      await pool.query('select').catch(errorHandler);
       await pool.end();
     },
   };
