@@ -38,17 +38,24 @@ async function seedOnce(context: AppContext): Promise<void> {
   }
 }
 
+function exitWithMessage(message: string): never {
+  console.error(message);
+  process.exit(1);
+}
+
 /** Creates, migrates and seeds the development database, then serves it. */
 export async function startDemoApi(): Promise<DevServer> {
   const databaseUrl = resolveDatabaseUrl();
-  await createDatabaseIfMissing(databaseUrl).catch((error) => {
-    console.error(describeDatabaseFailure(error));
-    process.exit(1);
-  });
+  await createDatabaseIfMissing(databaseUrl).catch((error) =>
+    exitWithMessage(describeDatabaseFailure(error)),
+  );
   return startDevServer({
     databaseUrl,
     environment: process.env,
     extendApp: (_app, context) => seedOnce(context),
+  }).catch((error) => {
+    if (error.code !== 'EADDRINUSE') throw error;
+    return exitWithMessage(`Port ${error.port} is in use. Stop what is using it, or set PORT.`);
   });
 }
 
