@@ -26,9 +26,13 @@ export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
 
 export const tipCentsSchema = createCentsSchema(0, LIMITS.maxTipCents);
 
+/** The charge made with a late cancel. It leaves attempt 1 free for the client's first Pay. */
+export const LATE_CANCEL_ATTEMPT = 0;
+
 export const payInputSchema = z.object({
   tipCents: tipCentsSchema,
-  attempt: z.int().min(1).max(1_000_000),
+  /** From 1. `LATE_CANCEL_ATTEMPT` only asks for the result of that charge. */
+  attempt: z.int().min(LATE_CANCEL_ATTEMPT).max(1_000_000),
   paymentMethodId: idSchema.optional(),
 });
 export type PayInput = z.infer<typeof payInputSchema>;

@@ -5,6 +5,7 @@ import {
   quoteCancelFee,
 } from '@hearthcut/core/lifecycle';
 import type { StatusInput } from '@hearthcut/core/schemas/bookings';
+import { LATE_CANCEL_ATTEMPT } from '@hearthcut/core/schemas/payments';
 import type { Party } from '../accounts/viewer';
 import type { AppContext } from '../context';
 import { runInTransaction } from '../database/unit-of-work';
@@ -34,7 +35,10 @@ export async function changeStatus(
     if (feeCents === 0) return null;
     // Stored with the cancellation, so that the sweep completes the charge after a crash.
     const cancelledBooking = await lockBooking(work, party, bookingId);
-    return insertPendingCharge(work, cancelledBooking, { attempt: 1, tipCents: 0 });
+    return insertPendingCharge(work, cancelledBooking, {
+      attempt: LATE_CANCEL_ATTEMPT,
+      tipCents: 0,
+    });
   });
   if (feeCharge) await sendCharge(context, feeCharge);
 }

@@ -1,5 +1,9 @@
 import { createFieldError, DomainError } from '@hearthcut/core/errors';
-import type { PayInput, PayResult } from '@hearthcut/core/schemas/payments';
+import {
+  LATE_CANCEL_ATTEMPT,
+  type PayInput,
+  type PayResult,
+} from '@hearthcut/core/schemas/payments';
 import type { Party } from '../accounts/viewer';
 import { lockBooking } from '../bookings/booking-rows';
 import type { AppContext } from '../context';
@@ -24,6 +28,9 @@ async function preparePayment(
     .execute();
 
   const sameAttempt = payments.find((payment) => payment.attempt === input.attempt);
+  if (!sameAttempt && input.attempt === LATE_CANCEL_ATTEMPT) {
+    throw createFieldError('attempt', 'invalid_input', 'Attempts are numbered from 1.');
+  }
   if (sameAttempt && sameAttempt.status !== 'pending') {
     return { type: 'replay', result: toPayResult(sameAttempt) };
   }
