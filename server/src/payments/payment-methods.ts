@@ -78,6 +78,8 @@ export function removePaymentMethod(
     await lockUser(work, clientId);
     const card = await getOwnedCard(db, clientId, cardId);
     await db.deleteFrom('paymentMethods').where('id', '=', cardId).execute();
+    // Otherwise a repeated `finishCardSetup` would save the removed token again.
+    await db.deleteFrom('cardSetups').where('id', '=', card.setupId).execute();
 
     const newestCard = (await listPaymentMethods(db, clientId)).at(-1);
     if (!newestCard) await assertNoCardNeeded(db, clientId);
