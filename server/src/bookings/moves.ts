@@ -87,11 +87,13 @@ export function acceptMove(
 ): Promise<void> {
   return runInTransaction(context, async (work) => {
     const { booking } = await lockBookingWithStylist(work, party, bookingId);
-    assertActionOffered('accept_move', booking, party.role, work.now);
     const startAt = booking.moveStartAt;
-    if (!startAt || (expectedStartAt && Date.parse(expectedStartAt) !== startAt.getTime())) {
-      throw new DomainError('action_unavailable');
-    }
+    const expectedTime = expectedStartAt ? Date.parse(expectedStartAt) : startAt?.getTime();
+    const isRepeat = expectedTime === booking.startAt.getTime();
+    if (isRepeat) return;
+
+    assertActionOffered('accept_move', booking, party.role, work.now);
+    if (!startAt || startAt.getTime() !== expectedTime) throw new DomainError('action_unavailable');
     await assertMoveFits(work, booking, startAt);
 
     const expiryForNewStart = getRequestExpiry(booking.createdAt, startAt);
@@ -101,6 +103,7 @@ export function acceptMove(
       // A move can bring a request's expiry forward, never put it back.
       expiresAt: expiryForNewStart < booking.expiresAt ? expiryForNewStart : booking.expiresAt,
       visitNoticeDueAt: booking.acceptedAt && getVisitNoticeTime(startAt, work.now),
+      escalatedAt: null,
     });
     await recordTimelineEvent(work, bookingId, {
       type: 'moved',
