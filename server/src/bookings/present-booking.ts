@@ -31,17 +31,24 @@ function presentDuePayment({
 }
 
 function presentReceipt(
-  { paidAt, lastPayment, settledRefunds }: BookingDetails,
+  { paidAt, lastPayment, settledRefunds, disputes }: BookingDetails,
   role: Role,
 ): Receipt | null {
   if (!paidAt || !lastPayment) return null;
+  // The operator's reason may describe a safety report, which its subject must not learn of.
+  const isReasonHidden =
+    role !== 'admin' &&
+    disputes.some(({ kind, reporterRole }) => kind === 'safety' && reporterRole !== role);
   return {
     amountCents: lastPayment.amountCents,
     tipCents: lastPayment.tipCents,
     brand: role === 'stylist' ? null : lastPayment.brand,
     last4: role === 'stylist' ? null : lastPayment.last4,
     paidAt: paidAt.toISOString(),
-    refunds: settledRefunds.map(({ stylistShareCents, ...refund }) => withIsoCreatedAt(refund)),
+    refunds: settledRefunds.map(({ stylistShareCents, ...refund }) => ({
+      ...withIsoCreatedAt(refund),
+      reason: isReasonHidden ? 'Refunded by Hearthcut.' : refund.reason,
+    })),
   };
 }
 
