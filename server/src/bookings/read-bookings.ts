@@ -1,4 +1,5 @@
 import { addMilliseconds, fromEpochMinute } from '@hearthcut/core/durations';
+import { createFieldError } from '@hearthcut/core/errors';
 import { DEPARTURE_OPENS_BEFORE_START_MS, UNFINISHED_STATUSES } from '@hearthcut/core/lifecycle';
 import { LIMITS } from '@hearthcut/core/limits';
 import type { Booking, BookingListQuery, BookingScope } from '@hearthcut/core/schemas/bookings';
@@ -32,8 +33,11 @@ const SCOPE_FILTERS: Record<Exclude<BookingScope, 'today'>, Expression<SqlBool>>
 /** A stylist's accepted jobs that start today, and any other that they can or must act on now. */
 async function createTodayFilter(
   { db, now }: QueryScope,
-  stylistId: string,
+  { id: stylistId, role }: Party,
 ): Promise<Expression<SqlBool>> {
+  if (role !== 'stylist') {
+    throw createFieldError('scope', 'invalid_input', 'Only stylists have a list of today’s jobs.');
+  }
   const { timeZone } = await getStylistRow(db, stylistId);
   const today = getZonedDay(timeZone, toWallClock(now, timeZone).date);
   const jobIds = db.selectFrom('bookings').select('id').where('stylistId', '=', stylistId);
@@ -71,7 +75,7 @@ export async function listBookings(
 ): Promise<Page<Booking>> {
   const { db, now } = queryScope;
   const filter =
-    scope === 'today' ? await createTodayFilter(queryScope, party.id) : SCOPE_FILTERS[scope];
+    scope === 'today' ? await createTodayFilter(queryScope, party) : SCOPE_FILTERS[scope];
   const { items: rows, nextCursor } = await fetchPage(
     selectBookingDetails(db, party).where(filter),
     {
