@@ -3,23 +3,30 @@ import { DomainError } from '@hearthcut/core/errors';
 import type { Interval } from '@hearthcut/core/intervals';
 import type { Availability, Slots } from '@hearthcut/core/schemas/availability';
 import { getSlotState, listSlotDays, type Calendar } from '@hearthcut/core/slots';
-import { sql, type AliasedRawBuilder } from 'kysely';
+import { sql, type AliasedRawBuilder, type Expression, type RawBuilder } from 'kysely';
 import type { QueryScope } from '../database/unit-of-work';
 
-/** The future time that a stylist's bookings hold, as a column of a query on `stylistProfiles`. */
+/** The future time that a stylist's bookings hold. */
+export function selectBookedIntervals(
+  stylistId: Expression<string>,
+  now: Date | Expression<Date>,
+  ignoredBookingId?: string,
+): RawBuilder<Interval[]> {
+  return sql`to_json(array(select booked from (
+    select (date_part('epoch', start_at) / 60)::int as start,
+      (date_part('epoch', end_at) / 60)::int as end
+    from bookings
+    where stylist_id = ${stylistId} and holds_time and end_at > ${now}
+      ${ignoredBookingId ? sql`and id <> ${ignoredBookingId}` : sql``}
+  ) as booked))`;
+}
+
+/** The same, as a column of a query on `stylistProfiles`. */
 export function createBookedColumn(
-  now: Date,
+  now: Date | Expression<Date>,
   ignoredBookingId?: string,
 ): AliasedRawBuilder<Interval[], 'booked'> {
-  return sql<Interval[]>`(
-    select coalesce(json_agg(json_build_object(
-      'start', date_part('epoch', start_at) / 60,
-      'end', date_part('epoch', end_at) / 60
-    )), '[]')
-    from bookings
-    where stylist_id = stylist_profiles.user_id and holds_time and end_at > ${now}
-      ${ignoredBookingId ? sql`and id <> ${ignoredBookingId}` : sql``}
-  )`.as('booked');
+  return selectBookedIntervals(sql`stylist_profiles.user_id`, now, ignoredBookingId).as('booked');
 }
 
 export function toCalendar(stylist: {

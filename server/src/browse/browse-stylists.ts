@@ -1,117 +1,108 @@
-import { fromEpochMinute, toEpochMinute } from '@hearthcut/core/durations';
-import { calculateDistanceKm, roundDistanceKm, roundPoint } from '@hearthcut/core/geo';
-import type { Interval } from '@hearthcut/core/intervals';
+import { toEpochMinute } from '@hearthcut/core/durations';
 import { LIMITS } from '@hearthcut/core/limits';
-import { idSchema } from '@hearthcut/core/schemas/common';
-import {
-  CARD_PHOTO_COUNT,
-  CARD_SERVICE_COUNT,
-  type BrowsePage,
-  type BrowseQuery,
-  type StylistCard,
+import type {
+  BrowsePage,
+  BrowseQuery,
+  BrowseSort,
+  StylistCard,
 } from '@hearthcut/core/schemas/stylists';
-import { findFirstFreeStart, getBookingWindow } from '@hearthcut/core/slots';
-import { getZonedDay, resolveWallClockRange } from '@hearthcut/core/zoned-days';
-import * as z from 'zod';
-import { createBookedColumn, toCalendar } from '../bookings/calendars';
 import { decodeCursor, encodeCursor } from '../database/pagination';
 import type { QueryScope } from '../database/unit-of-work';
-import { getAvatarUrl, toPhoto } from '../photos/photo-urls';
-import { servicesColumn } from '../stylists/services';
-import { getBase, getDistanceFromBaseKm, isBookableBy } from '../stylists/stylist-rows';
-import { createFavouriteColumn, portfolioIdsColumn } from './public-profiles';
+import { selectTimeZones } from './candidate-queries';
+import { createCandidateReader, type Search } from './candidates';
+import { buildCard, selectListings } from './listings';
+import { compareSortKeys, NEVER_FREE, sortKeySchema, type SortKey } from './sort-keys';
+import { hasTimeFilter } from './start-range';
 
-const sortKeySchema = z.tuple([z.number(), idSchema]);
-type SortKey = z.infer<typeof sortKeySchema>;
+interface Match {
+  key: SortKey;
+  card: StylistCard;
+}
 
-function getRequestedRange(query: BrowseQuery, timeZone: string): Interval | null {
-  if (query.at) {
-    const start = toEpochMinute(new Date(query.at));
-    return { start, end: start + 1 };
+const MIN_BATCH_SIZE = 8;
+const MAX_BATCH_SIZE = 100;
+
+function getExactKey(card: StylistCard, sort: BrowseSort, bound: SortKey): SortKey {
+  switch (sort) {
+    case 'price':
+      return [card.lowestPriceCents, card.id];
+    case 'soonest':
+      return [card.nextFreeAt ? toEpochMinute(new Date(card.nextFreeAt)) : NEVER_FREE, card.id];
+    default:
+      return bound;
   }
-  if (!query.date) return null;
-  const day = getZonedDay(timeZone, query.date);
-  if (query.startMin === undefined) return day;
-  const { start } = resolveWallClockRange(day, {
-    startMin: query.startMin,
-    endMin: query.startMin,
-  });
-  return { start, end: start + 1 };
 }
 
-function getSortKey(card: StylistCard, query: BrowseQuery): SortKey {
-  const values = {
-    nearest: calculateDistanceKm(card, query),
-    price: card.lowestPriceCents,
-    rating: -card.ratingAvg,
-    soonest: card.nextFreeAt ? Date.parse(card.nextFreeAt) : Number.MAX_SAFE_INTEGER,
-  };
-  return [values[query.sort], card.id];
+async function checkCandidates(
+  { db, now }: QueryScope,
+  { clientId, query, cursorKey }: Search,
+  bounds: SortKey[],
+): Promise<Match[]> {
+  if (bounds.length === 0) return [];
+  const stylistIds = bounds.map(([, id]) => id);
+  const listings = await selectListings(db, { stylistIds, clientId, now });
+  const listingsById = new Map(listings.map((listing) => [listing.id, listing]));
+
+  const matches: Match[] = [];
+  for (const bound of bounds) {
+    const listing = listingsById.get(bound[1]);
+    const card = listing && buildCard(listing, query, now);
+    if (!card) continue;
+    const key = getExactKey(card, query.sort, bound);
+    if (!cursorKey || compareSortKeys(key, cursorKey) > 0) matches.push({ key, card });
+  }
+  return matches;
 }
 
-function compareSortKeys(a: SortKey, b: SortKey): number {
-  return a[0] - b[0] || a[1].localeCompare(b[1]);
+/** Returns matches in no order, among them the first `count` after the cursor. */
+async function findMatches(scope: QueryScope, search: Search, count: number): Promise<Match[]> {
+  const readCandidates = createCandidateReader(scope, search);
+  const matches: Match[] = [];
+  let checkedCount = 0;
+  let batchSize = count;
+  for (;;) {
+    const bounds = await readCandidates(batchSize);
+    matches.push(...(await checkCandidates(scope, search, bounds)));
+    const lastBound = bounds[batchSize - 1];
+    if (!lastBound) return matches;
+
+    // No unread candidate can sort before the last bound, so the matches up to it are final.
+    const finalCount = matches.filter(({ key }) => compareSortKeys(key, lastBound) <= 0).length;
+    if (finalCount >= count) return matches;
+
+    checkedCount += batchSize;
+    const expectedCount = Math.ceil(((count - finalCount) * checkedCount) / (finalCount + 1));
+    batchSize = Math.min(MIN_BATCH_SIZE + expectedCount, MAX_BATCH_SIZE);
+  }
+}
+
+async function findSortedMatches(scope: QueryScope, search: Search): Promise<Match[]> {
+  const dependsOnHours = search.query.sort === 'soonest' || hasTimeFilter(search.query);
+  const partitions = dependsOnHours ? await selectTimeZones(scope.db, search.query) : [{}];
+  const matches: Match[] = [];
+  for (const partition of partitions) {
+    matches.push(...(await findMatches(scope, { ...search, ...partition }, LIMITS.pageSize + 1)));
+  }
+  return matches.sort((a, b) => compareSortKeys(a.key, b.key));
+}
+
+async function isPointCovered(scope: QueryScope, { clientId, query }: Search): Promise<boolean> {
+  const unfiltered: BrowseQuery = { lat: query.lat, lng: query.lng, sort: 'nearest' };
+  return (await findMatches(scope, { clientId, query: unfiltered }, 1)).length > 0;
 }
 
 export async function browseStylists(
-  { db, now }: QueryScope,
+  scope: QueryScope,
   clientId: string,
   query: BrowseQuery,
 ): Promise<BrowsePage> {
-  const afterKey = query.cursor && decodeCursor(query.cursor, sortKeySchema);
-  const stylists = await db
-    .selectFrom('stylistProfiles')
-    .innerJoin('users', 'users.id', 'userId')
-    .selectAll('stylistProfiles')
-    .select(['id', 'name', 'photoId', servicesColumn, portfolioIdsColumn])
-    .select([createBookedColumn(now), createFavouriteColumn(clientId)])
-    .where(isBookableBy(clientId))
-    .execute();
-  const covering = stylists.filter(
-    (stylist) =>
-      getDistanceFromBaseKm(stylist, query) <= stylist.radiusKm && stylist.services.length > 0,
-  );
-
-  const window = getBookingWindow(now);
-  const cards: StylistCard[] = [];
-  for (const stylist of covering) {
-    const base = getBase(stylist);
-    if (!base || !stylist.name.toLowerCase().includes(query.search?.toLowerCase() ?? '')) continue;
-    const calendar = toCalendar(stylist);
-    const requested = getRequestedRange(query, stylist.timeZone);
-    const range = requested
-      ? { start: Math.max(requested.start, window.start), end: Math.min(requested.end, window.end) }
-      : window;
-    const services = stylist.services.filter(
-      (service) =>
-        service.category === (query.service ?? service.category) &&
-        service.priceCents <= (query.maxPrice ?? Infinity) &&
-        (!requested || findFirstFreeStart(calendar, service.durationMin, range) !== null),
-    );
-    if (services.length === 0) continue;
-    const shortestMin = Math.min(...services.map((service) => service.durationMin));
-    const nextStart = findFirstFreeStart(calendar, shortestMin, range);
-    cards.push({
-      ...stylist,
-      ...roundPoint(base),
-      photoUrl: getAvatarUrl(stylist.photoId),
-      distanceKm: roundDistanceKm(calculateDistanceKm(roundPoint(base), query)),
-      lowestPriceCents: Math.min(...services.map((service) => service.priceCents)),
-      nextFreeAt: nextStart === null ? null : fromEpochMinute(nextStart).toISOString(),
-      thumbnailUrls: stylist.portfolioIds
-        .slice(0, CARD_PHOTO_COUNT)
-        .map((id) => toPhoto(id).thumbnailUrl),
-      services: services.slice(0, CARD_SERVICE_COUNT),
-    });
-  }
-
-  const remaining = cards
-    .filter((card) => !afterKey || compareSortKeys(getSortKey(card, query), afterKey) > 0)
-    .sort((a, b) => compareSortKeys(getSortKey(a, query), getSortKey(b, query)));
-  const lastCard = remaining.length > LIMITS.pageSize ? remaining[LIMITS.pageSize - 1] : undefined;
+  const cursorKey = query.cursor ? decodeCursor(query.cursor, sortKeySchema) : undefined;
+  const search = { clientId, query, cursorKey };
+  const matches = await findSortedMatches(scope, search);
+  const lastMatch = matches.length > LIMITS.pageSize ? matches[LIMITS.pageSize - 1] : undefined;
   return {
-    items: remaining.slice(0, LIMITS.pageSize),
-    nextCursor: lastCard ? encodeCursor(getSortKey(lastCard, query)) : null,
-    isCovered: covering.length > 0,
+    items: matches.slice(0, LIMITS.pageSize).map((match) => match.card),
+    nextCursor: lastMatch ? encodeCursor(lastMatch.key) : null,
+    isCovered: matches.length > 0 || (await isPointCovered(scope, search)),
   };
 }

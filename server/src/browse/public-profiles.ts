@@ -12,13 +12,13 @@ import { getAvatarUrl, toPhoto } from '../photos/photo-urls';
 import { pickService, servicesColumn } from '../stylists/services';
 import { getBase, isBookableBy } from '../stylists/stylist-rows';
 
-export const portfolioIdsColumn = sql<string[]>`array(
+const portfolioIdsColumn = sql<string[]>`array(
   select id from photos
   where owner_id = stylist_profiles.user_id and kind = 'portfolio'
   order by sequence_number
 )`.as('portfolioIds');
 
-export function createFavouriteColumn(clientId: string): AliasedRawBuilder<boolean, 'isFavourite'> {
+function createFavouriteColumn(clientId: string): AliasedRawBuilder<boolean, 'isFavourite'> {
   return sql<boolean>`exists (
     select from favourites where client_id = ${clientId} and stylist_id = stylist_profiles.user_id
   )`.as('isFavourite');

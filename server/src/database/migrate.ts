@@ -9,6 +9,7 @@ import { bookingsMigration } from './migrations/0003-bookings';
 import { paymentsMigration } from './migrations/0004-payments';
 import { messagingMigration } from './migrations/0005-messaging';
 import { infrastructureMigration } from './migrations/0006-infrastructure';
+import { listingsMigration } from './migrations/0007-listings';
 
 function toMigration(statements: string): Migration {
   return {
@@ -25,6 +26,7 @@ const MIGRATIONS = {
   '0004-payments': toMigration(paymentsMigration),
   '0005-messaging': toMigration(messagingMigration),
   '0006-infrastructure': toMigration(infrastructureMigration),
+  '0007-listings': toMigration(listingsMigration),
 };
 
 /** Brings our schema and the job queue's up to date. Concurrent callers run one at a time. */
