@@ -1,6 +1,7 @@
 import { addDays } from '@hearthcut/core/calendar-dates';
 import { BOOKING_STATUSES } from '@hearthcut/core/lifecycle';
 import { SERVICE_CATEGORIES } from '@hearthcut/core/schemas/services';
+import { createPool } from '@hearthcut/server/database/connection';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { startTestApi, type TestApi } from '../../test/support/test-api';
 import { signIn, type TestUser } from '../../test/support/users';
@@ -20,8 +21,14 @@ describe.each([
   const users: Record<string, TestUser> = {};
 
   beforeAll(async () => {
-    api = await startTestApi({ now });
-    await seedDemoData(api.context, api.pool);
+    api = await startTestApi({
+      now,
+      // Seeds before the worker starts, because its sweep would expire the backdated requests.
+      extendApp: async (_app, context) => {
+        const pool = createPool(context.settings.DATABASE_URL, context.logger, { max: 1 });
+        await seedDemoData(context, pool).finally(() => pool.end());
+      },
+    });
     for (const [key, { phone }] of Object.entries(DEMO_ACCOUNTS)) {
       users[key] = await signIn(api, phone);
     }

@@ -25,7 +25,8 @@ function scheduleInboxReads({ context, timeline, admin, clients, stylists }: Dem
 
 /**
  * Fills an empty database by replaying two months of activity through the server's use cases, so
- * that ratings, balances and timelines agree with one another.
+ * that ratings, balances and timelines agree with one another. It must finish before the job worker
+ * starts, or a sweep on the real clock would expire the backdated requests.
  */
 export async function seedDemoData(context: AppContext, pool: Pool): Promise<void> {
   const demo = await createDemo(context, pool);

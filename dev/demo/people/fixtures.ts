@@ -1,5 +1,6 @@
 import type { Point } from '@hearthcut/core/geo';
 import type { AddressInput } from '@hearthcut/core/schemas/addresses';
+import type { ServiceCategory } from '@hearthcut/core/schemas/services';
 import type { Appearance } from '../pictures/figure';
 import type { PriceList } from '../services';
 import type { WORKING_HOURS } from '../working-hours';
@@ -22,6 +23,8 @@ export interface ClientFixture {
   name: string;
   phone: string;
   appearance?: Appearance;
+  /** The kinds of service that the client books. */
+  categories: ServiceCategory[];
   /** Where the client's demo bookings take place. */
   home: Omit<AddressInput, 'label'>;
 }

@@ -32,10 +32,11 @@ export function schedulePastVisits(demo: Demo): void {
     const clients = listCoveredClients(demo, stylist);
     for (const [visitIndex, rating] of stylist.ratings.entries()) {
       const [service, { category }] = pickCyclically([...stylist.services], visitIndex);
+      const candidates = clients.filter((client) => client.categories.includes(category));
       const daysAgo = Math.round(((visitIndex + 0.5) * PERIOD_DAYS) / stylist.ratings.length);
       const variantIndex = stylistIndex + visitIndex;
       schedulePaidVisit(demo, {
-        client: pickCyclically(clients, variantIndex),
+        client: pickCyclically(candidates, variantIndex),
         stylist,
         items: [{ service }],
         startAt: getDayTime(demo.timeline, -daysAgo, pickCyclically(START_HOURS, variantIndex)),
