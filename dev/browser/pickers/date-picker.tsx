@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '../../../mobile/components/common/icon-button';
 import { Text } from '../../../mobile/components/common/text';
 import { clampDate } from '../../../mobile/lib/device/clamp-date';
-import { PickerSheet } from '../../../mobile/lib/device/picker-sheet';
+import { PickerSheet } from '../../../mobile/components/common/picker-sheet';
 import type { DatePickerProps } from '../../../mobile/lib/device/ports';
 import { FrameDialog } from '../frame-dialog';
 import { PickerOption } from './picker-option';

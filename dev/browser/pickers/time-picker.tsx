@@ -3,7 +3,7 @@ import { formatMinuteOfDay } from '@hearthcut/core/time-format';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Divider } from '../../../mobile/components/common/divider';
-import { PickerSheet } from '../../../mobile/lib/device/picker-sheet';
+import { PickerSheet } from '../../../mobile/components/common/picker-sheet';
 import { TIME_PICKER_STEP_MIN, type TimePickerProps } from '../../../mobile/lib/device/ports';
 import { FrameDialog } from '../frame-dialog';
 import { PickerOption } from './picker-option';

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Modal, Platform } from 'react-native';
 import { colors } from '../../constants/theme';
-import { PickerSheet } from './picker-sheet';
+import { PickerSheet } from '../../components/common/picker-sheet';
 import { TIME_PICKER_STEP_MIN, type PickerProps } from './ports';
 
 interface NativePickerProps extends PickerProps<Date> {

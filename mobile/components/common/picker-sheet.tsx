@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../components/common/button';
-import { ButtonRow } from '../../components/common/button-row';
-import { Text } from '../../components/common/text';
+import { Button } from './button';
+import { ButtonRow } from './button-row';
+import { Text } from './text';
 import { spacing } from '../../constants/theme';
 
 interface PickerSheetProps {
