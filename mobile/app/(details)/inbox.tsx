@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { DetailScreen } from '../../components/common/screen';
-
-export default function InboxRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <DetailScreen title={t('bell.label')} />;
-}
+export { InboxScreen as default } from '../../components/inbox/inbox-screen';

@@ -9,6 +9,7 @@ import { PaperProvider } from 'react-native-paper';
 import { navigationTheme, paperTheme } from '../../constants/library-themes';
 import { ConfirmProvider } from '../common/confirm-provider';
 import { SnackbarHost } from '../common/snackbar-host';
+import { LocationSharingProvider } from '../tracking/location-sharing-provider';
 import { RootStack } from './root-stack';
 
 /** From bottom to top: screens, sheets, the snackbar, the dialog. */
@@ -25,7 +26,9 @@ export function RootLayout(): ReactNode {
             <StatusBar style="light" />
             <ConfirmProvider>
               <BottomSheetModalProvider>
-                <RootStack />
+                <LocationSharingProvider>
+                  <RootStack />
+                </LocationSharingProvider>
               </BottomSheetModalProvider>
               <SnackbarHost />
             </ConfirmProvider>

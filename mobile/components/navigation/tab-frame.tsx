@@ -6,6 +6,7 @@ import { Badge } from '../common/badge';
 import { Icon, type IconName } from '../common/icon';
 import { Text } from '../common/text';
 import { Touchable } from '../common/touchable';
+import { usePushNotifications } from '../inbox/use-push-notifications';
 
 /** Five labels share the width of the screen. */
 const MAX_LABEL_FONT_SCALE = 1.2;
@@ -62,6 +63,7 @@ function TabBar({
 
 /** The tab navigator that every role shares. */
 export function TabFrame({ tabs }: { tabs: Tab[] }): ReactNode {
+  usePushNotifications();
   return (
     <Tabs
       screenOptions={{ headerShown: false }}

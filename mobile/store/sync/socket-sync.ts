@@ -1,7 +1,6 @@
 import { SECOND_MS } from '@hearthcut/core/durations';
-import type { LocationPing, ServerToClientEvents } from '@hearthcut/core/schemas/socket-events';
+import type { ServerToClientEvents } from '@hearthcut/core/schemas/socket-events';
 import { isAnyOf } from '@reduxjs/toolkit';
-import { postLocationPing } from '../../lib/api/location-ping';
 import type { Unsubscribe } from '../../lib/device/ports';
 import { baseApi, type Tag } from '../api/base-api';
 import { bookingsApi, listBookingTags } from '../api/bookings-api';
@@ -64,14 +63,5 @@ export function syncSocketEvents(): AppThunk<Unsubscribe> {
       eventNames.forEach((name) => socket.off(name, eventHandlers[name]));
       closeConnection();
     };
-  };
-}
-
-/** Emits `location:ping`, or posts it while the socket is down. A failed ping is never queued. */
-export function sendLocationPing(ping: LocationPing): AppThunk {
-  return (_dispatch, _getState, { client, liveConnection: { socket } }) => {
-    const { bookingId, ...point } = ping;
-    if (socket.connected) socket.emit('location:ping', ping);
-    else void postLocationPing(client, bookingId, point);
   };
 }
