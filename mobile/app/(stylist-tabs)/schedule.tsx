@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabScreen } from '../../components/common/screen';
-
-export default function ScheduleRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tabs.schedule')} />;
-}
+export { ScheduleScreen as default } from '../../components/jobs/schedule-screen';

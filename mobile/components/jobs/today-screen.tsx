@@ -1,0 +1,108 @@
+import type { Booking } from '@hearthcut/core/schemas/bookings';
+import { formatDate } from '@hearthcut/core/time-format';
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useVisitTime } from '../../hooks/use-visit-time';
+import { flattenPages } from '../../store/api/base-api';
+import { useListBookingsInfiniteQuery } from '../../store/api/bookings-api';
+import { useGetStylistSettingsQuery } from '../../store/api/business-api';
+import { BookingCardSkeleton } from '../booking-parts/booking-card-frame';
+import { Button } from '../common/button';
+import { GreetingHeader } from '../common/greeting-header';
+import { QueryState } from '../common/query-state';
+import { Screen } from '../common/screen';
+import { ScreenBody } from '../common/screen-body';
+import { SectionHeader } from '../common/section-header';
+import { EmptyDay } from './empty-day';
+import { JobCard } from './job-card';
+
+interface JobSectionProps {
+  title: string;
+  detail: string;
+  bookings: Booking[];
+  query: { hasNextPage: boolean; isFetchingNextPage: boolean; fetchNextPage: () => unknown };
+}
+
+function JobSection({ title, detail, bookings, query }: JobSectionProps): ReactNode {
+  const { t } = useTranslation('jobs');
+  if (bookings.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={title} detail={query.hasNextPage ? undefined : detail} />
+      {bookings.map((booking) => (
+        <JobCard key={booking.id} booking={booking} />
+      ))}
+      {query.hasNextPage && (
+        <Button
+          label={t('today.showMore')}
+          variant="muted"
+          onPress={query.fetchNextPage}
+          isLoading={query.isFetchingNextPage}
+          requiresNetwork
+        />
+      )}
+    </>
+  );
+}
+
+export function TodayScreen(): ReactNode {
+  const { t } = useTranslation('jobs');
+  const { getToday, deviceTimeZone } = useVisitTime();
+  const settingsQuery = useGetStylistSettingsQuery();
+  const requestsQuery = useListBookingsInfiniteQuery('requests');
+  const jobsQuery = useListBookingsInfiniteQuery('today');
+
+  const settings = settingsQuery.currentData;
+  const requests = flattenPages(requestsQuery.currentData);
+  const jobs = flattenPages(jobsQuery.currentData);
+  const completedJobs = jobs.filter((job) => job.status === 'completed');
+  const unfinishedJobs = jobs.filter((job) => job.status !== 'completed');
+
+  const queries = [settingsQuery, requestsQuery, jobsQuery];
+  const combinedQuery = {
+    currentData: requestsQuery.currentData && jobsQuery.currentData && settings,
+    error: queries.find((query) => query.error)?.error,
+    isFetching: queries.some((query) => query.isFetching),
+    refetch: () => Promise.all(queries.map((query) => query.refetch())),
+  };
+
+  const isLicenceMissing = settings?.status === 'unsubmitted';
+  useEffect(() => {
+    if (isLicenceMissing) router.push('/business/licence');
+  }, [isLicenceMissing]);
+
+  const today = getToday(settings?.timeZone ?? deviceTimeZone);
+  return (
+    <Screen header={<GreetingHeader subtitle={formatDate(today, 'long')} />}>
+      <QueryState
+        query={combinedQuery}
+        skeleton={
+          <ScreenBody>
+            <BookingCardSkeleton />
+          </ScreenBody>
+        }
+      >
+        {(loadedSettings) => (
+          <ScreenBody onRefresh={combinedQuery.refetch}>
+            <JobSection
+              title={t('today.requests')}
+              detail={t('today.waiting', { count: requests.length })}
+              bookings={requests}
+              query={requestsQuery}
+            />
+            <JobSection
+              title={t('today.jobs')}
+              detail={t('today.progress', { done: completedJobs.length, total: jobs.length })}
+              bookings={[...unfinishedJobs, ...completedJobs]}
+              query={jobsQuery}
+            />
+            {jobs.length === 0 && (
+              <EmptyDay isBookable={loadedSettings.missingSteps.length === 0} />
+            )}
+          </ScreenBody>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
