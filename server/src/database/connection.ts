@@ -3,6 +3,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } fro
 import { hash } from 'node:crypto';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { isDatabaseOutage } from './outage';
 import type { AccountTables } from './tables/accounts';
 import type { BookingTables } from './tables/bookings';
 import type { MessagingTables } from './tables/messaging';
@@ -45,10 +46,23 @@ export function createPool(
 
 /** Names each parameterised statement, so that PostgreSQL plans it once for each connection. */
 function withPreparedStatements(client: pg.PoolClient): PostgresPoolClient {
-  const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-    client.query({ text, values, name: values.length > 0 ? hash('sha1', text) : undefined });
+  let isBroken = false;
+  async function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
+    try {
+      return await client.query({
+        text,
+        values,
+        name: values.length > 0 ? hash('sha1', text) : undefined,
+      });
+    } catch (error) {
+      isBroken ||= isDatabaseOutage(error as Error);
+      throw error;
+    }
+  }
+  // After a timeout the connection may still hold an open transaction, so it is discarded.
+  const release = (): void => client.release(isBroken);
   // Kysely's type also has a cursor overload, which we do not use.
-  return { query, release: client.release } as unknown as PostgresPoolClient;
+  return { query, release } as unknown as PostgresPoolClient;
 }
 
 export function createDatabase(pool: pg.Pool): Database {
