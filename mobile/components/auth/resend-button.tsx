@@ -49,7 +49,7 @@ export function ResendButton({
     );
   }
   return (
-    <View className="min-h-11 min-w-29 justify-center">
+    <View className="min-h-11 justify-center">
       <IconLine icon="timer-outline">
         {t('code.resendIn', { seconds: String(secondsLeft).padStart(2, '0') })}
       </IconLine>
