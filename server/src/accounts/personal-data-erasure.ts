@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { involvesUser } from '../bookings/booking-rows';
 import { toContainsPattern } from '../database/rows';
 import type { UnitOfWork } from '../database/unit-of-work';
@@ -6,6 +6,14 @@ import { enqueueJob } from '../jobs/job-queue';
 import type { UserRow } from './accounts';
 
 const DELETED_USER_NAME = 'Anonymous';
+
+/** Whether `column` contains any word of `names`, in any case. It errs towards a match. */
+function mentionsName(column: string, names: string[]): RawBuilder<boolean> {
+  const patterns = names
+    .flatMap((name) => name.match(/[\p{L}\p{M}]{2,}/gu) ?? [])
+    .map(toContainsPattern);
+  return sql<boolean>`${sql.ref(column)} ilike any(${patterns})`;
+}
 
 /** Free text about a booking may name either party, whoever wrote it. */
 async function eraseBookingText({ db }: UnitOfWork, userId: string): Promise<void> {
@@ -43,8 +51,25 @@ async function eraseCards(work: UnitOfWork, clientId: string): Promise<void> {
     .execute();
 }
 
+/** A review stays, unsigned; its text goes only if it names the author or one of their family. */
+async function eraseIdentifyingReviews({ db }: UnitOfWork, client: UserRow): Promise<void> {
+  const bookings = await db
+    .selectFrom('bookings')
+    .select('items')
+    .where('clientId', '=', client.id)
+    .execute();
+  const familyNames = bookings.flatMap(({ items }) => items.flatMap((item) => item.forName ?? []));
+  await db
+    .updateTable('reviews')
+    .set({ text: '' })
+    .where('clientId', '=', client.id)
+    .where(mentionsName('text', [client.name, ...familyNames]))
+    .execute();
+}
+
 async function eraseClientData(work: UnitOfWork, client: UserRow): Promise<void> {
   const { db } = work;
+  await eraseIdentifyingReviews(work, client);
   await db
     .updateTable('bookings')
     .set({
@@ -65,18 +90,13 @@ async function eraseClientData(work: UnitOfWork, client: UserRow): Promise<void>
   for (const table of ['addresses', 'favourites', 'clientRecords'] as const) {
     await db.deleteFrom(table).where('clientId', '=', client.id).execute();
   }
-  // A review stays, unsigned; its text goes only if it repeats part of the author's name.
-  const namePatterns = client.name.split(' ').map(toContainsPattern);
-  await db
-    .updateTable('reviews')
-    .set({ text: '' })
-    .where('clientId', '=', client.id)
-    .where(sql<boolean>`text ilike any(${namePatterns})`)
-    .execute();
   await eraseCards(work, client.id);
 }
 
-async function eraseStylistData({ db }: UnitOfWork, stylistId: string): Promise<void> {
+async function eraseStylistData(
+  { db }: UnitOfWork,
+  { id: stylistId, name }: UserRow,
+): Promise<void> {
   await db
     .updateTable('stylistProfiles')
     .set({
@@ -99,6 +119,13 @@ async function eraseStylistData({ db }: UnitOfWork, stylistId: string): Promise<
     await db.deleteFrom(table).where('stylistId', '=', stylistId).execute();
   }
   await db.updateTable('reviews').set({ text: '' }).where('stylistId', '=', stylistId).execute();
+  // A bank transfer's reference often holds the payee's name.
+  await db
+    .updateTable('payouts')
+    .set({ reference: '' })
+    .where('stylistId', '=', stylistId)
+    .where(mentionsName('reference', [name]))
+    .execute();
 }
 
 /** Amounts, dates, references and star ratings stay, for accounting. */
@@ -106,7 +133,7 @@ export async function erasePersonalData(work: UnitOfWork, user: UserRow): Promis
   const { db, now } = work;
   await eraseBookingText(work, user.id);
   if (user.chosenRole === 'client') await eraseClientData(work, user);
-  if (user.chosenRole === 'stylist') await eraseStylistData(work, user.id);
+  if (user.chosenRole === 'stylist') await eraseStylistData(work, user);
 
   await db
     .updateTable('adminActions')
