@@ -10,12 +10,16 @@ import type { AppContext } from '../context';
 import type { App } from '../http/app';
 import { deleteAccount, previewDeletion } from './account-deletion';
 import { getAccount, renameAccount, setUpAccount } from './accounts';
+import { reissueTokens } from './sessions';
 
 export function registerAccountRoutes(app: App, context: AppContext): void {
   app.post('/me/setup', {
     config: { access: 'signed_in' },
     schema: { body: accountSetupSchema, response: { 200: tokenPairSchema } },
-    handler: ({ session, body }) => setUpAccount(context, session.userId, body),
+    handler: async ({ session, body }) => {
+      await setUpAccount(context, session.userId, body);
+      return reissueTokens(context, { ...session, role: body.role });
+    },
   });
 
   app.get('/me', {

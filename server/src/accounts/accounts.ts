@@ -1,12 +1,11 @@
 import { DomainError } from '@hearthcut/core/errors';
-import type { Account, AccountSetup, TokenPair } from '@hearthcut/core/schemas/accounts';
+import type { Account, AccountSetup } from '@hearthcut/core/schemas/accounts';
 import type { NotNull, Selectable } from 'kysely';
 import type { AppContext } from '../context';
 import type { Tables } from '../database/connection';
 import { createNotFoundError } from '../database/rows';
 import { runInTransaction, type UnitOfWork } from '../database/unit-of-work';
 import { getAvatarUrl } from '../photos/photo-urls';
-import { createSession } from './sessions';
 
 export type UserRow = Selectable<Tables['users']>;
 
@@ -39,7 +38,7 @@ export async function setUpAccount(
   context: AppContext,
   userId: string,
   { role, name }: AccountSetup,
-): Promise<TokenPair> {
+): Promise<void> {
   await runInTransaction(context, async (work) => {
     const user = await lockUser(work, userId);
     if (user.role !== null && user.role !== role) throw new DomainError('role_already_chosen');
@@ -55,7 +54,6 @@ export async function setUpAccount(
       await db.insertInto('stylistBalances').values({ stylistId: userId }).execute();
     }
   });
-  return createSession(context, { id: userId, role });
 }
 
 export async function renameAccount(

@@ -3,7 +3,7 @@ import { DomainError } from '@hearthcut/core/errors';
 import type { Role, TokenPair } from '@hearthcut/core/schemas/accounts';
 import { randomBytes } from 'node:crypto';
 import type { AppContext } from '../context';
-import type { QueryScope } from '../database/unit-of-work';
+import { runInTransaction, type QueryScope } from '../database/unit-of-work';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 const REFRESH_TOKEN_LIFETIME_MS = 90 * DAY_MS;
@@ -44,16 +44,43 @@ export async function createSession(
 }
 
 /** The next token is derived from the current one, so a retry returns the same successor. */
+function deriveSuccessor(
+  { tokenCodec }: AppContext,
+  tokenHash: string,
+): { token: string; tokenHash: string } {
+  const token = tokenCodec.hashValue('next-refresh-token', tokenHash);
+  return { token, tokenHash: tokenCodec.hashValue('refresh-token', token) };
+}
+
+/** Rotates within the same session, so that one sign-out still revokes every token and device. */
+export function reissueTokens(context: AppContext, session: SessionIdentity): Promise<TokenPair> {
+  return runInTransaction(context, async ({ db, now }) => {
+    const { tokenHash } = await db
+      .selectFrom('sessions')
+      .select('tokenHash')
+      .where('id', '=', session.id)
+      .forUpdate()
+      .executeTakeFirstOrThrow(() => new DomainError('unauthenticated'));
+    const successor = deriveSuccessor(context, tokenHash);
+    await db
+      .updateTable('sessions')
+      .set({ tokenHash: successor.tokenHash, rotatedAt: now })
+      .where('id', '=', session.id)
+      .execute();
+    return { accessToken: signAccessToken(context, session), refreshToken: successor.token };
+  });
+}
+
 export async function refreshSession(context: AppContext, token: string): Promise<TokenPair> {
   const { db, tokenCodec } = context;
   const now = context.clock.now();
-  const nextToken = tokenCodec.hashValue('next-refresh-token', token);
-  const nextTokenHash = tokenCodec.hashValue('refresh-token', nextToken);
+  const tokenHash = tokenCodec.hashValue('refresh-token', token);
+  const successor = deriveSuccessor(context, tokenHash);
 
   await db
     .updateTable('sessions')
-    .set({ tokenHash: nextTokenHash, rotatedAt: now })
-    .where('tokenHash', '=', tokenCodec.hashValue('refresh-token', token))
+    .set({ tokenHash: successor.tokenHash, rotatedAt: now })
+    .where('tokenHash', '=', tokenHash)
     .where('rotatedAt', '>', addMilliseconds(now, -REFRESH_TOKEN_LIFETIME_MS))
     .execute();
 
@@ -61,18 +88,17 @@ export async function refreshSession(context: AppContext, token: string): Promis
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['sessions.id', 'userId', 'role'])
-    .where('tokenHash', '=', nextTokenHash)
+    .where('tokenHash', '=', successor.tokenHash)
     .where('rotatedAt', '>', addMilliseconds(now, -REFRESH_RETRY_WINDOW_MS))
     .executeTakeFirst();
   if (!session) throw new DomainError('unauthenticated');
-  return { accessToken: signAccessToken(context, session), refreshToken: nextToken };
+  return { accessToken: signAccessToken(context, session), refreshToken: successor.token };
 }
 
 /** Also accepts the previous token, whose successor the app may never have received. */
 export async function endSession(context: AppContext, token: string): Promise<void> {
-  const { hashValue } = context.tokenCodec;
-  const tokens = [token, hashValue('next-refresh-token', token)];
-  const tokenHashes = tokens.map((candidate) => hashValue('refresh-token', candidate));
+  const tokenHash = context.tokenCodec.hashValue('refresh-token', token);
+  const tokenHashes = [tokenHash, deriveSuccessor(context, tokenHash).tokenHash];
   await context.db.deleteFrom('sessions').where('tokenHash', 'in', tokenHashes).execute();
 }
 
