@@ -11,25 +11,24 @@ export function grantAdminRole(database: Database, phone: string, now: Date): Pr
       .insertInto('users')
       .values({ phone, isAdmin: true, name: DEFAULT_ADMIN_NAME, createdAt: now })
       .onConflict((conflict) =>
-        conflict
-          .column('phone')
-          .doUpdateSet({
-            isAdmin: true,
-            name: sql`coalesce(nullif(users.name, ''), excluded.name)`,
-          }),
+        conflict.column('phone').doUpdateSet({
+          isAdmin: true,
+          name: sql`coalesce(nullif(users.name, ''), excluded.name)`,
+        }),
       )
       .returning('id')
       .executeTakeFirstOrThrow();
 
-    // An admin has no client or stylist screens, so could not answer bookings.
-    const listing = await db
+    // An admin has no screens for answering bookings, and must not review their own licence.
+    const licenceHolder = await db
       .selectFrom('stylistProfiles')
       .select('userId')
-      .where((eb) => eb.and({ userId: id, status: 'approved' }))
+      .where('userId', '=', id)
+      .where('status', '<>', 'unsubmitted')
       .executeTakeFirst();
-    if (listing || (await countUnsettledBookings(db, id)) > 0) {
+    if (licenceHolder || (await countUnsettledBookings(db, id)) > 0) {
       throw new Error(
-        `${phone} is an approved stylist or has unsettled bookings; use another number.`,
+        `${phone} has a submitted licence or unsettled bookings; use another number.`,
       );
     }
     await logAdminAction({ db, now }, { type: 'grant_admin', subjectId: id });

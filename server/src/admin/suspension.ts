@@ -5,6 +5,7 @@ import { selectBookings, type BookingQuery, type BookingRow } from '../bookings/
 import type { Database } from '../database/connection';
 import type { UnitOfWork } from '../database/unit-of-work';
 import { escalateBooking } from '../disputes/open-dispute';
+import { getStylistRow } from '../stylists/stylist-rows';
 import { toBookingSummary } from './booking-summaries';
 
 function selectActiveBookings(db: Database, stylistId: string): BookingQuery {
@@ -22,7 +23,8 @@ export async function previewSuspension(
   db: Database,
   stylistId: string,
 ): Promise<SuspensionPreview> {
-  const bookings = await selectActiveBookings(db, stylistId).execute();
+  const stylist = await getStylistRow(db, stylistId);
+  const bookings = await selectActiveBookings(db, stylist.userId).execute();
   return {
     toCancel: bookings.filter((booking) => !isUnderWay(booking)).map(toBookingSummary),
     toEscalate: bookings.filter(isUnderWay).map(toBookingSummary),
