@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@hearthcut/core/durations';
 import { CALLED_OFF_STATUSES, hasStatus } from '@hearthcut/core/lifecycle';
 import type { PartyRole } from '@hearthcut/core/schemas/accounts';
 import type { Booking } from '@hearthcut/core/schemas/bookings';
@@ -16,6 +17,8 @@ export function createCalendarFile(booking: Booking, readerRole: PartyRole, now:
   calendar.createEvent({
     id: booking.id,
     stamp: now,
+    // A calendar replaces an imported event only with a higher sequence, as after a move.
+    sequence: Math.floor((now.getTime() - Date.parse(booking.createdAt)) / SECOND_MS),
     start: new Date(booking.startAt),
     end: new Date(booking.endAt),
     status: getEventStatus(booking),

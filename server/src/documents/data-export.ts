@@ -1,3 +1,4 @@
+import { stylistSettingsSchema } from '@hearthcut/core/schemas/stylist-settings';
 import { getAccount } from '../accounts/accounts';
 import type { Party } from '../accounts/viewer';
 import { listAddresses } from '../addresses/addresses';
@@ -30,7 +31,8 @@ async function collectClientData(db: Database, clientId: string): Promise<object
 async function collectStylistData(context: AppContext, stylistId: string): Promise<object> {
   const { db } = context;
   return {
-    profile: await getStylistSettings(db, stylistId),
+    // No response schema filters this file, so the row's internal columns are dropped here.
+    profile: stylistSettingsSchema.parse(await getStylistSettings(db, stylistId)),
     availability: await getAvailability(context, stylistId),
     services: await listServices(db, stylistId),
     portfolio: await listPortfolio(db, stylistId),

@@ -1,77 +1,94 @@
 import { formatMoney } from '@hearthcut/core/money';
-import { PLATFORM_FEE_PERCENT } from '@hearthcut/core/pricing';
-import type { Booking } from '@hearthcut/core/schemas/bookings';
+import { LATE_CANCEL_FEE_PERCENT, PLATFORM_FEE_PERCENT } from '@hearthcut/core/pricing';
+import type { Booking, PaymentState } from '@hearthcut/core/schemas/bookings';
 import type { Receipt } from '@hearthcut/core/schemas/payments';
 import { formatDateTime } from '@hearthcut/core/time-format';
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
-import PDFDocument from 'pdfkit';
+import {
+  createReceiptDocument,
+  drawAmounts,
+  drawDetails,
+  drawFootnote,
+  drawHeadline,
+} from './receipt-layout';
 
-type Row = [label: string, value: string];
-type AmountRow = [label: string, amountCents: number];
+interface LineItem {
+  label: string;
+  amountCents: number;
+  isTotal?: boolean;
+}
 
-const { resolve: resolveModule } = createRequire(import.meta.url);
-const REGULAR_FONT = resolveModule('@expo-google-fonts/urbanist/500Medium/Urbanist_500Medium.ttf');
-const BOLD_FONT = resolveModule('@expo-google-fonts/urbanist/700Bold/Urbanist_700Bold.ttf');
+const PAYMENT_STATE_LABELS: Record<PaymentState, string> = {
+  unpaid: 'Unpaid',
+  paid: 'Paid',
+  refunded: 'Paid, then refunded',
+  partially_refunded: 'Paid, then partly refunded',
+};
 
-function listChargeRows(booking: Booking, receipt: Receipt): AmountRow[] {
-  if (booking.status !== 'completed') return [['Late cancellation fee', booking.cancelFeeCents]];
+function formatInstant(booking: Booking, instant: string): string {
+  return formatDateTime(instant, booking.timeZone, 'withYear');
+}
+
+function listCharges(booking: Booking, receipt: Receipt): LineItem[] {
+  if (booking.status !== 'completed') {
+    const subtotal = formatMoney(booking.subtotalCents, booking.currency);
+    const label = `Late cancellation fee (${LATE_CANCEL_FEE_PERCENT}% of ${subtotal})`;
+    return [{ label, amountCents: booking.cancelFeeCents }];
+  }
   return [
-    ...booking.items.map(({ nameSnapshot, forName, priceCents }): AmountRow => [
-      forName ? `${nameSnapshot} for ${forName}` : nameSnapshot,
-      priceCents,
-    ]),
-    ['Travel fee', booking.travelFeeCents],
-    [`Platform fee (${PLATFORM_FEE_PERCENT}%)`, booking.platformFeeCents],
-    ['Booking total', booking.totalCents],
-    ['Tip', receipt.tipCents],
+    ...booking.items.map(({ nameSnapshot, forName, priceCents }) => ({
+      label: forName ? `${nameSnapshot} for ${forName}` : nameSnapshot,
+      amountCents: priceCents,
+    })),
+    { label: 'Travel fee', amountCents: booking.travelFeeCents },
+    { label: `Platform fee (${PLATFORM_FEE_PERCENT}%)`, amountCents: booking.platformFeeCents },
+    { label: 'Booking total', amountCents: booking.totalCents, isTotal: true },
+    { label: 'Tip', amountCents: receipt.tipCents },
   ];
 }
 
-function drawRows(pdf: PDFKit.PDFDocument, font: string, rows: Row[]): void {
-  if (rows.length === 0) return;
-  pdf
-    .font(font)
-    .fontSize(11)
-    .table({
-      data: rows,
-      defaultStyle: { border: [0, 0, 0.5, 0], borderColor: 'lightgray', padding: [7, 0] },
-      columnStyles: [{}, { align: { x: 'right' } }],
-    });
+function listRefunds(booking: Booking, receipt: Receipt): LineItem[] {
+  if (receipt.refunds.length === 0) return [];
+  const refunds = receipt.refunds.map(({ createdAt, amountCents }) => ({
+    label: `Refund on ${formatInstant(booking, createdAt)}`,
+    amountCents: -amountCents,
+  }));
+  const netCents = refunds.reduce((sum, refund) => sum + refund.amountCents, receipt.amountCents);
+  return [...refunds, { label: 'Paid after refunds', amountCents: netCents, isTotal: true }];
 }
 
 export function createReceiptPdf(booking: Booking, receipt: Receipt): Promise<Buffer> {
-  const formatTime = (instant: string): string =>
-    formatDateTime(instant, booking.timeZone, 'withYear');
-  const formatRow = ([label, amountCents]: AmountRow): Row => [
-    label,
-    formatMoney(amountCents, booking.currency),
+  const lineItems = [
+    ...listCharges(booking, receipt),
+    { label: 'Total charged', amountCents: receipt.amountCents, isTotal: true },
+    ...listRefunds(booking, receipt),
   ];
-  const pdf = new PDFDocument({
-    size: 'A4',
-    font: BOLD_FONT,
-    info: { Title: `Hearthcut receipt ${booking.ref}` },
-  });
-
-  pdf.fontSize(26).text('Hearthcut receipt').moveDown(0.5);
-  drawRows(pdf, REGULAR_FONT, [
-    ['Reference', booking.ref],
-    ['Client', booking.client.name],
-    ['Stylist', booking.stylist.name],
-    ['Visit', `${formatTime(booking.startAt)} (${booking.timeZone})`],
-    ['Address', booking.addressSnapshot?.line ?? ''],
-    ['Paid with', `${receipt.brand} ending ${receipt.last4}`],
-    ['Paid on', formatTime(receipt.paidAt)],
-  ]);
-  pdf.moveDown(2);
-  drawRows(pdf, REGULAR_FONT, listChargeRows(booking, receipt).map(formatRow));
-  drawRows(pdf, BOLD_FONT, [formatRow(['Charged', receipt.amountCents])]);
-  drawRows(
+  const pdf = createReceiptDocument(booking.ref);
+  drawHeadline(
     pdf,
-    REGULAR_FONT,
-    receipt.refunds.map((refund) =>
-      formatRow([`Refunded ${formatTime(refund.createdAt)}`, -refund.amountCents]),
+    PAYMENT_STATE_LABELS[booking.paymentState],
+    formatMoney(receipt.amountCents, booking.currency),
+  );
+  drawDetails(pdf, {
+    'Paid on': formatInstant(booking, receipt.paidAt),
+    'Paid with': `${receipt.brand} ending ${receipt.last4}`,
+  });
+  drawDetails(pdf, { Client: booking.client.name, Stylist: booking.stylist.name });
+  drawDetails(pdf, {
+    [booking.status === 'completed' ? 'Visit' : 'Cancelled visit']: formatInstant(
+      booking,
+      booking.startAt,
     ),
+    Address: booking.addressSnapshot?.line ?? booking.area,
+  });
+  drawAmounts(
+    pdf,
+    lineItems.map((item) => ({ ...item, amount: formatMoney(item.amountCents, booking.currency) })),
+  );
+  drawFootnote(
+    pdf,
+    `Thank you for booking with Hearthcut. Times are in the ${booking.timeZone} time zone.\n` +
+      'Something not right? Open this booking in the app and choose “Report a problem”.',
   );
   pdf.end();
   return buffer(pdf);
