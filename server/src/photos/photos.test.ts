@@ -4,7 +4,7 @@ import { test as apiTest } from '../../../test/support/api-test';
 import { createAccount, createJpeg, uploadPhoto, type TestUser } from '../../../test/support/users';
 
 const test = apiTest.extend<{ owner: TestUser }>({
-  owner: async ({ api }, use) => use(await createAccount(api, 'stylist', 'Nia Campbell')),
+  owner: async ({ api }, provide) => provide(await createAccount(api, 'stylist', 'Nia Campbell')),
 });
 
 const MAX_BYTES = 15 * 1024 * 1024;
