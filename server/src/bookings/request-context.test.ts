@@ -64,9 +64,9 @@ describe('a request shows the stylist', () => {
 
 describe('automatic acceptance', () => {
   const autoAcceptTest = test.extend<{ stylist: TestStylist }>({
-    stylist: async ({ api }, use) => {
+    stylist: async ({ api }, provide) => {
       const settings = { autoAcceptRegulars: true };
-      await use(await createStylist(api, { settings, services: [HAIRCUT, BALAYAGE] }));
+      await provide(await createStylist(api, { settings, services: [HAIRCUT, BALAYAGE] }));
     },
   });
 

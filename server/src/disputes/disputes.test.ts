@@ -120,13 +120,13 @@ describe('"I had to leave"', () => {
 
   describe('followed by a refund', () => {
     const refundTest = test.extend<{ bookingPath: string }>({
-      bookingPath: async ({ admin, client, stylist }, use) => {
+      bookingPath: async ({ admin, client, stylist }, provide) => {
         const booking = await createBookingAt('in_progress', client, stylist);
         await reportSafety(client, booking);
         await advanceBooking(stylist, booking, 'completed');
         await payBooking(client, booking);
         await refundBooking(admin, booking, 4900);
-        await use(`/bookings/${booking.id}`);
+        await provide(`/bookings/${booking.id}`);
       },
     });
 

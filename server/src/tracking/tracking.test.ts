@@ -13,8 +13,8 @@ const POSITION = { lat: 51.5623, lng: HOME_ADDRESS.lng };
 const REFUSED = { isAccepted: false, code: 'action_unavailable' };
 
 const test = apiTest.extend<{ booking: Booking }>({
-  booking: async ({ client, stylist }, use) =>
-    use(await createBookingAt('on_the_way', client, stylist)),
+  booking: async ({ client, stylist }, provide) =>
+    provide(await createBookingAt('on_the_way', client, stylist)),
 });
 
 async function countStoredPings(api: TestApi) {
