@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabScreen } from '../../components/common/screen';
-
-export default function DisputesRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tabs.disputes')} />;
-}
+export { DisputesScreen as default } from '../../components/admin/disputes-screen';

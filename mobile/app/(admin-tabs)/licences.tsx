@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-import { GreetingHeader } from '../../components/common/greeting-header';
-import { Screen } from '../../components/common/screen';
-
-export default function LicencesRoute(): ReactNode {
-  return <Screen header={<GreetingHeader />} />;
-}
+export { LicencesScreen as default } from '../../components/admin/licences-screen';

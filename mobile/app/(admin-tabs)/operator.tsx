@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabScreen } from '../../components/common/screen';
-
-export default function OperatorRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tabs.account')} />;
-}
+export { OperatorScreen as default } from '../../components/admin/operator-screen';

@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabScreen } from '../../components/common/screen';
-
-export default function PayoutsRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tabs.payouts')} />;
-}
+export { BalancesScreen as default } from '../../components/admin/balances-screen';

@@ -1,0 +1,1 @@
+export { AdminBookingScreen as default } from '../../../components/admin/admin-booking-screen';

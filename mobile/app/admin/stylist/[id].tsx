@@ -1,0 +1,1 @@
+export { AdminStylistScreen as default } from '../../../components/admin/admin-stylist-screen';
