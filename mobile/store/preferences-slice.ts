@@ -6,11 +6,10 @@ import { signedOut } from './session-slice';
 export const preferencesSchema = z.object({
   /** The saved address that the client browses from. */
   chosenAddressId: z.string().nullable().default(null),
-  /** A location to browse from that is not a saved address, such as the device's position. */
-  chosenLocation: z
-    .object({ label: z.string(), lat: z.number(), lng: z.number() })
-    .nullable()
-    .default(null),
+  /** Whether the client browses from the device's position despite having saved addresses. */
+  isPositionChosen: z.boolean().default(false),
+  /** The device's position when it was last browsed from, which keys the cached results. */
+  lastPosition: z.object({ lat: z.number(), lng: z.number() }).nullable().default(null),
   cardSize: z.enum(['large', 'compact']).default('large'),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
