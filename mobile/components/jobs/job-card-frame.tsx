@@ -1,16 +1,12 @@
 import { MINUTE_MS } from '@hearthcut/core/durations';
-import { formatPhone } from '@hearthcut/core/phone';
 import type { Booking } from '@hearthcut/core/schemas/bookings';
 import { formatDuration, toWallClock } from '@hearthcut/core/time-format';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMoney } from '../../hooks/use-money';
 import { useNow } from '../../hooks/use-now';
 import { useVisitTime } from '../../hooks/use-visit-time';
 import { BookingCardFrame } from '../booking-parts/booking-card-frame';
-import { PartyRow } from '../booking-parts/party-row';
 import { StatusLabel } from '../booking-parts/status-label';
-import { getJobEarnings } from './job-earnings';
 
 /** A request's reply deadline, or else the job's time, with a countdown on the day. */
 function useTimeLabel(booking: Booking, isDayHidden: boolean): string {
@@ -38,51 +34,20 @@ function useTimeLabel(booking: Booking, isDayHidden: boolean): string {
   return isAwaited ? t('startsIn', { timeRange, left: formatTimeUntil(startAt) }) : timeRange;
 }
 
-function ClientRow({ booking }: { booking: Booking }): ReactNode {
-  const { t } = useTranslation('jobs');
-  const { formatShortMoney } = useMoney(booking.currency);
-  const { items, receipt, requestContext } = booking;
-  const earnings = getJobEarnings(booking);
-
-  function describeJob(): string {
-    if (requestContext) {
-      const { completedVisitCount: count, unpaidVisitCount } = requestContext;
-      return t('clientHistory', { count, unpaidVisitCount });
-    }
-    const services = items.map((item) => item.nameSnapshot).join(', ');
-    if (!receipt?.tipCents) return services;
-    return t('paidWithTip', { services, tip: formatShortMoney(receipt.tipCents) });
-  }
-
-  return (
-    <PartyRow
-      party={booking.client}
-      subtitle={describeJob()}
-      amount={earnings ? formatShortMoney(earnings.amountCents) : undefined}
-      amountCaption={t(`earnings.${earnings?.state ?? 'none'}`)}
-    />
-  );
-}
-
 interface JobCardFrameProps extends PropsWithChildren {
   booking: Booking;
   /** For a card under a heading that names its day. */
   isDayHidden?: boolean;
-  /** Replaces the summary beside the client's name with their phone number and these controls. */
-  clientControls?: ReactNode;
   onPress?: () => void;
   actions?: ReactNode;
 }
 
-/** A job's status, time, client and earnings, above `children`. */
+/** A job's status and time above `children`. */
 export function JobCardFrame({
   booking,
   isDayHidden = false,
-  clientControls,
-  children,
   ...frameProps
 }: JobCardFrameProps): ReactNode {
-  const { client } = booking;
   const timeLabel = useTimeLabel(booking, isDayHidden);
   return (
     <BookingCardFrame
@@ -90,17 +55,6 @@ export function JobCardFrame({
       time={timeLabel}
       timeColor={booking.expiresAt ? 'star' : 'secondary'}
       {...frameProps}
-    >
-      {clientControls ? (
-        <PartyRow
-          party={client}
-          subtitle={client.phone && formatPhone(client.phone)}
-          trailing={clientControls}
-        />
-      ) : (
-        <ClientRow booking={booking} />
-      )}
-      {children}
-    </BookingCardFrame>
+    />
   );
 }

@@ -9,6 +9,7 @@ import { ContactButtons } from '../messages/contact-buttons';
 import { MoveSection } from '../moves/move-section';
 import { SafetyButton } from '../safety/safety-button';
 import { SharingNotice } from '../tracking/sharing-notice';
+import { ClientRow } from './client-row';
 import { JobCardFrame } from './job-card-frame';
 import { JobFacts } from './job-facts';
 import { findNextStep, NextStepButton } from './next-step-button';
@@ -44,6 +45,7 @@ export function JobCard({ booking }: { booking: Booking }): ReactNode {
       onPress={() => router.push(`/booking/${booking.id}`)}
       actions={<JobCardActions booking={booking} />}
     >
+      <ClientRow booking={booking} />
       {booking.status !== 'completed' && <JobFacts booking={booking} />}
     </JobCardFrame>
   );
@@ -64,6 +66,7 @@ export function CompactJobCard({ booking, isDayHidden }: CompactJobCardProps): R
       onPress={() => router.push(`/booking/${booking.id}`)}
       actions={<MoveSection booking={booking} />}
     >
+      <ClientRow booking={booking} />
       {location ? <IconLine icon="map-marker-outline">{location}</IconLine> : null}
       {booking.unreadMessageCount > 0 && (
         <IconLine icon="message-badge-outline" color="accentLight">

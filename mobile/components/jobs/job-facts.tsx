@@ -6,15 +6,16 @@ import { useMoney } from '../../hooks/use-money';
 import { useVisitTime } from '../../hooks/use-visit-time';
 import { IconLine } from '../common/icon-line';
 import { Text } from '../common/text';
+import { describeItem } from './describe-item';
 import { TravelGaps } from './travel-gaps';
 
 /** "Cut £40 · Kids’ cut for Ava £18 · Travel £5" */
 function PricedItems({ booking }: { booking: Booking }): ReactNode {
-  const { t } = useTranslation(['jobs', 'booking-parts']);
+  const { t } = useTranslation('jobs');
   const { formatShortMoney } = useMoney(booking.currency);
-  const lines = booking.items.map(({ nameSnapshot: service, forName, priceCents }) => ({
-    label: forName ? t('booking-parts:price.itemFor', { service, name: forName }) : service,
-    priceCents,
+  const lines = booking.items.map((item) => ({
+    label: describeItem(item),
+    priceCents: item.priceCents,
   }));
   if (booking.travelFeeCents > 0) {
     lines.push({ label: t('facts.travel'), priceCents: booking.travelFeeCents });
@@ -39,12 +40,11 @@ export function JobFacts({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation('jobs');
   const { formatVisitTime } = useVisitTime();
   const { addressSnapshot: address, area, distanceKm, notes, patchTest, requestContext } = booking;
+  const isRequest = booking.status === 'requested';
   const hasColour = booking.items.some((item) => item.category === 'colour');
   return (
     <View className="gap-1.5">
-      {booking.status === 'requested' && (
-        <IconLine icon="calendar-blank-outline">{formatVisitTime(booking)}</IconLine>
-      )}
+      {isRequest && <IconLine icon="calendar-blank-outline">{formatVisitTime(booking)}</IconLine>}
       {address ? (
         <IconLine icon="map-marker-outline">{address.line}</IconLine>
       ) : (
@@ -53,7 +53,7 @@ export function JobFacts({ booking }: { booking: Booking }): ReactNode {
         </IconLine>
       )}
       {address?.notes ? <IconLine icon="door">{address.notes}</IconLine> : null}
-      <PricedItems booking={booking} />
+      {isRequest && <PricedItems booking={booking} />}
       {notes ? <IconLine icon="note-text-outline">{notes}</IconLine> : null}
       {hasColour && (
         <IconLine icon="flask-outline" color={patchTest === 'within_6_months' ? undefined : 'star'}>

@@ -1,5 +1,4 @@
 import { findAction } from '@hearthcut/core/booking-actions';
-import { getFirstName } from '@hearthcut/core/names';
 import type { Booking } from '@hearthcut/core/schemas/bookings';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -16,7 +15,7 @@ function CancelJobRow({ booking }: { booking: Booking }): ReactNode {
   const { showMessage } = useSnackbar();
   const [changeStatus] = useChangeBookingStatusMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const name = getFirstName(booking.client.name);
+  const { name } = booking.client;
 
   async function cancelJob(reason: string): Promise<void> {
     await changeStatus({ bookingId: booking.id, status: 'cancelled', reason }).unwrap();

@@ -19,6 +19,7 @@ import { SafetyButton } from '../safety/safety-button';
 import { HomePin } from '../tracking/map-pins';
 import { SharingNotice } from '../tracking/sharing-notice';
 import { ClientRecordCard } from './client-record-card';
+import { ClientRow } from './client-row';
 import { JobCardFrame } from './job-card-frame';
 import { JobFacts } from './job-facts';
 import { JobOptions } from './job-options';
@@ -79,7 +80,8 @@ export function JobScreen({ booking }: { booking: Booking }): ReactNode {
       <ScreenBody footer={footer}>
         {hasStatus(booking, CALLED_OFF_STATUSES) && <CalledOffBanner booking={booking} />}
         <MoveSection booking={booking} />
-        <JobCardFrame booking={booking} clientControls={<ContactButtons booking={booking} />}>
+        <JobCardFrame booking={booking}>
+          <ClientRow booking={booking} controls={<ContactButtons booking={booking} />} />
           <JobFacts booking={booking} />
           <SharingNotice booking={booking} />
         </JobCardFrame>

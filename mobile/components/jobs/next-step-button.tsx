@@ -1,5 +1,4 @@
 import { findAction } from '@hearthcut/core/booking-actions';
-import { getFirstName } from '@hearthcut/core/names';
 import type { BookingStatus } from '@hearthcut/core/lifecycle';
 import type { Booking } from '@hearthcut/core/schemas/bookings';
 import { formatDate, toWallClock } from '@hearthcut/core/time-format';
@@ -59,7 +58,7 @@ export function NextStepButton({ booking, step, size }: NextStepButtonProps): Re
   function confirmCompletion(): Promise<boolean> {
     return confirm({
       title: t('steps.completeTitle'),
-      message: t('steps.completeMessage', { name: getFirstName(booking.client.name) }),
+      message: t('steps.completeMessage', { name: booking.client.name }),
       confirmLabel: t('steps.completeConfirm'),
       cancelLabel: t('steps.completeCancel'),
       variant: 'go',

@@ -8,6 +8,7 @@ import { flattenPages } from '../../store/api/base-api';
 import { useListBookingsInfiniteQuery } from '../../store/api/bookings-api';
 import { useGetStylistSettingsQuery } from '../../store/api/business-api';
 import { BookingCardSkeleton } from '../booking-parts/booking-card-frame';
+import { StandingCard } from '../business/standing-card';
 import { Button } from '../common/button';
 import { GreetingHeader } from '../common/greeting-header';
 import { QueryState } from '../common/query-state';
@@ -85,6 +86,7 @@ export function TodayScreen(): ReactNode {
       >
         {(loadedSettings) => (
           <ScreenBody onRefresh={combinedQuery.refetch}>
+            <StandingCard settings={loadedSettings} />
             <JobSection
               title={t('today.requests')}
               detail={t('today.waiting', { count: requests.length })}

@@ -71,6 +71,7 @@ export function MessageComposer({ booking }: { booking: Booking }): ReactNode {
           aria-label={t('composer.label')}
           placeholder={t('composer.label')}
           multiline
+          numberOfLines={draft ? undefined : 1}
           value={draft}
           onChangeText={onChange}
           style={styles.input}

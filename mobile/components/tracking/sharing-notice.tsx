@@ -1,4 +1,3 @@
-import { getFirstName } from '@hearthcut/core/names';
 import type { Booking } from '@hearthcut/core/schemas/bookings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +13,7 @@ export function SharingNotice({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation('tracking');
   const { bookingId, status, restartSharing } = useLocationSharing();
   const isOffline = useIsOffline();
-  const name = getFirstName(booking.client.name);
+  const { name } = booking.client;
   const statusOnlyText = t('sharing.statusOnly', { name });
 
   if (booking.status !== 'on_the_way') return null;
