@@ -38,7 +38,7 @@ export function AccountRows(): ReactNode {
           title={t('privacy.title')}
           onPress={() => router.push('/settings/privacy')}
         />
-        <DownloadDataRow />
+        {role !== 'admin' && <DownloadDataRow />}
         {role !== 'admin' && (
           <ListRow
             icon="trash-can-outline"

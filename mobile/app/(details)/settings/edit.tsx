@@ -1,0 +1,1 @@
+export { EditAccountScreen as default } from '../../../components/account/edit-account-screen';
