@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabScreen } from '../../components/common/screen';
-
-export default function EarningsRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tabs.earnings')} />;
-}
+export { EarningsScreen as default } from '../../components/earnings/earnings-screen';

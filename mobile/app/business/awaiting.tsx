@@ -1,0 +1,1 @@
+export { AwaitingScreen as default } from '../../components/earnings/awaiting-screen';
