@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabScreen } from '../../components/common/screen';
-
-export default function ProfileRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tabs.profile')} />;
-}
+export { ProfileScreen as default } from '../../components/business/profile-screen';

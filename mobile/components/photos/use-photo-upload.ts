@@ -10,7 +10,7 @@ export interface PendingUpload {
   fraction: number;
 }
 
-interface PhotoUploader {
+export interface PhotoUploader {
   /** Uploads one at a time, and resolves to those that were saved. A failure shows a snackbar. */
   uploadPhotos: (photos: PickedPhoto[]) => Promise<Photo[]>;
   pendingUploads: PendingUpload[];

@@ -19,6 +19,14 @@ export const businessApi = baseApi.injectEndpoints({
     updateStylistSettings: build.mutation<StylistSettings, StylistSettingsUpdate>({
       query: (data) => ({ method: 'PATCH', url: '/me/stylist', data }),
       invalidatesTags: SETTINGS_TAGS,
+      // Without this, the screen would show the old values until the refetch ends.
+      async onQueryStarted(_update, { dispatch, queryFulfilled }): Promise<void> {
+        const reply = await queryFulfilled.catch(() => null);
+        if (!reply) return;
+        dispatch(
+          businessApi.util.updateQueryData('getStylistSettings', undefined, () => reply.data),
+        );
+      },
     }),
     submitLicence: build.mutation<StylistSettings, LicenceInput>({
       query: (data) => ({ method: 'PUT', url: '/me/licence', data }),
@@ -31,6 +39,11 @@ export const businessApi = baseApi.injectEndpoints({
     updateAvailability: build.mutation<Availability, AvailabilityInput>({
       query: (data) => ({ method: 'PUT', url: '/me/availability', data }),
       invalidatesTags: ['Availability', ...SETTINGS_TAGS],
+      async onQueryStarted(_input, { dispatch, queryFulfilled }): Promise<void> {
+        const reply = await queryFulfilled.catch(() => null);
+        if (!reply) return;
+        dispatch(businessApi.util.updateQueryData('getAvailability', undefined, () => reply.data));
+      },
     }),
     listClashes: build.query<Clash[], void>({
       query: () => '/me/clashes',
