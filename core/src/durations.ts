@@ -16,3 +16,7 @@ export function toEpochMinute(instant: Date): number {
 export function fromEpochMinute(epochMinute: number): Date {
   return new Date(epochMinute * MINUTE_MS);
 }
+
+export function sumDurations(items: readonly { durationMin: number }[]): number {
+  return items.reduce((sum, item) => sum + item.durationMin, 0);
+}

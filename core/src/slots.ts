@@ -1,3 +1,4 @@
+import { BOOKING_HORIZON_DAYS } from './booking-horizon';
 import { MINUTES_PER_DAY, toEpochMinute } from './durations';
 import { mergeIntervals, subtractIntervals, type Interval } from './intervals';
 import type { Availability } from './schemas/availability';
@@ -6,7 +7,6 @@ import { listZonedDays, resolveWallClockRange } from './zoned-days';
 export const SLOT_STEP_MIN = 15;
 export const TRAVEL_BUFFER_MIN = 30;
 export const MIN_NOTICE_MIN = 120;
-export const BOOKING_HORIZON_DAYS = 60;
 
 /** All that decides a stylist's free time. Instants in this module are epoch minutes. */
 export interface Calendar extends Availability {
@@ -18,10 +18,6 @@ export interface Calendar extends Availability {
 export interface SlotDay {
   date: string;
   starts: number[];
-}
-
-export function sumDurations(items: readonly { durationMin: number }[]): number {
-  return items.reduce((sum, item) => sum + item.durationMin, 0);
 }
 
 /** The range in which a booking made at `now` may start. */

@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { fromEpochMinute, MINUTES_PER_DAY, toEpochMinute } from '@hearthcut/core/durations';
+import {
+  fromEpochMinute,
+  MINUTES_PER_DAY,
+  sumDurations,
+  toEpochMinute,
+} from '@hearthcut/core/durations';
 import { calculatePrice } from '@hearthcut/core/pricing';
 import type { Service } from '@hearthcut/core/schemas/services';
-import { listFreeStarts, sumDurations } from '@hearthcut/core/slots';
+import { listFreeStarts } from '@hearthcut/core/slots';
 import { createBooking } from '@hearthcut/server/bookings/create-booking';
 import { saveWorkingHours, type DemoClient, type DemoStylist } from './accounts';
 import type { Demo } from './demo';

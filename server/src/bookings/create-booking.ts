@@ -1,10 +1,10 @@
+import { sumDurations } from '@hearthcut/core/durations';
 import { createFieldError, DomainError } from '@hearthcut/core/errors';
 import { roundDistanceKm } from '@hearthcut/core/geo';
 import { getRequestExpiry } from '@hearthcut/core/lifecycle';
 import { calculatePrice, type PriceBreakdown } from '@hearthcut/core/pricing';
 import type { AddressSnapshot } from '@hearthcut/core/schemas/addresses';
 import type { BookingInput, BookingItem } from '@hearthcut/core/schemas/bookings';
-import { sumDurations } from '@hearthcut/core/slots';
 import { customAlphabet } from 'nanoid';
 import { hash } from 'node:crypto';
 import { lockUser } from '../accounts/accounts';

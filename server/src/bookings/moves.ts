@@ -1,8 +1,8 @@
 import { assertActionOffered } from '@hearthcut/core/booking-actions';
+import { sumDurations } from '@hearthcut/core/durations';
 import { DomainError } from '@hearthcut/core/errors';
 import { getRequestExpiry } from '@hearthcut/core/lifecycle';
 import type { Slots } from '@hearthcut/core/schemas/availability';
-import { sumDurations } from '@hearthcut/core/slots';
 import type { Party } from '../accounts/viewer';
 import type { AppContext } from '../context';
 import { runInTransaction, type QueryScope, type UnitOfWork } from '../database/unit-of-work';

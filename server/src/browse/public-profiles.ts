@@ -1,8 +1,8 @@
+import { sumDurations } from '@hearthcut/core/durations';
 import { DomainError } from '@hearthcut/core/errors';
 import { roundPoint } from '@hearthcut/core/geo';
 import type { Slots } from '@hearthcut/core/schemas/availability';
 import type { StylistProfile } from '@hearthcut/core/schemas/stylists';
-import { sumDurations } from '@hearthcut/core/slots';
 import { sql, type AliasedRawBuilder, type RawBuilder } from 'kysely';
 import type { Viewer } from '../accounts/viewer';
 import { buildSlots, createBookedColumn, toCalendar } from '../bookings/calendars';

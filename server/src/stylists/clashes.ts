@@ -1,7 +1,7 @@
-import { toEpochMinute } from '@hearthcut/core/durations';
+import { sumDurations, toEpochMinute } from '@hearthcut/core/durations';
 import { getFirstName } from '@hearthcut/core/names';
 import type { Clash } from '@hearthcut/core/schemas/availability';
-import { isStartFree, sumDurations } from '@hearthcut/core/slots';
+import { isStartFree } from '@hearthcut/core/slots';
 import { selectBookings, type BookingRow } from '../bookings/booking-rows';
 import { toCalendar } from '../bookings/calendars';
 import type { Database } from '../database/connection';
