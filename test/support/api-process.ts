@@ -24,6 +24,7 @@ export async function spawnApiProcess(environment: NodeJS.ProcessEnv) {
       CODES_PER_ADDRESS_PER_HOUR: '100000',
       ...environment,
     },
+    ipc: true,
     forceKillAfterDelay: false,
     reject: false,
   });
