@@ -4,13 +4,28 @@ export interface Interval {
   end: number;
 }
 
+function isSorted(intervals: readonly Interval[]): boolean {
+  let previousStart = -Infinity;
+  for (const { start } of intervals) {
+    if (start < previousStart) return false;
+    previousStart = start;
+  }
+  return true;
+}
+
 /** Sorts the intervals and joins those that touch or overlap. */
 export function mergeIntervals(intervals: readonly Interval[]): Interval[] {
+  // Most input is in order already, and checking costs far less than sorting.
+  const sorted = isSorted(intervals) ? intervals : [...intervals].sort((a, b) => a.start - b.start);
   const merged: Interval[] = [];
-  for (const { start, end } of [...intervals].sort((a, b) => a.start - b.start)) {
-    const previous = merged.at(-1);
-    if (previous && start <= previous.end) previous.end = Math.max(previous.end, end);
-    else merged.push({ start, end });
+  let previous: Interval | undefined;
+  for (const { start, end } of sorted) {
+    if (previous && start <= previous.end) {
+      previous.end = Math.max(previous.end, end);
+    } else {
+      previous = { start, end };
+      merged.push(previous);
+    }
   }
   return merged;
 }

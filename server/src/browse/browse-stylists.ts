@@ -8,9 +8,9 @@ import type {
 } from '@hearthcut/core/schemas/stylists';
 import { decodeCursor, encodeCursor } from '../database/pagination';
 import type { QueryScope } from '../database/unit-of-work';
-import { selectTimeZones } from './candidate-queries';
+import { timeZonesQuery } from './candidate-queries';
 import { createCandidateReader, type Search } from './candidates';
-import { buildCard, selectListings } from './listings';
+import { buildCard, listingsQuery } from './listings';
 import { compareSortKeys, NEVER_FREE, sortKeySchema, type SortKey } from './sort-keys';
 import { hasTimeFilter } from './start-range';
 
@@ -40,7 +40,7 @@ async function checkCandidates(
 ): Promise<Match[]> {
   if (bounds.length === 0) return [];
   const stylistIds = bounds.map(([, id]) => id);
-  const listings = await selectListings(db, { stylistIds, clientId, now });
+  const listings = await listingsQuery.execute(db, { stylistIds, clientId, now });
   const listingsById = new Map(listings.map((listing) => [listing.id, listing]));
 
   const matches: Match[] = [];
@@ -78,7 +78,7 @@ async function findMatches(scope: QueryScope, search: Search, count: number): Pr
 
 async function findSortedMatches(scope: QueryScope, search: Search): Promise<Match[]> {
   const dependsOnHours = search.query.sort === 'soonest' || hasTimeFilter(search.query);
-  const partitions = dependsOnHours ? await selectTimeZones(scope.db, search.query) : [{}];
+  const partitions = dependsOnHours ? await timeZonesQuery.execute(scope.db, search.query) : [{}];
   const matches: Match[] = [];
   for (const partition of partitions) {
     matches.push(...(await findMatches(scope, { ...search, ...partition }, LIMITS.pageSize + 1)));

@@ -112,7 +112,7 @@ export const getCandidateQuery = memoize((sort: BrowseSort) =>
 );
 
 /** The time zones of the stylists around a point. The recursion skips from one zone to the next. */
-export const selectTimeZones = prepareQuery(
+export const timeZonesQuery = prepareQuery(
   (_db, point: Placeholders<Point>) => sql<{ timeZone: string }>`
     with recursive zones as (
       select min(time_zone) as time_zone from stylist_listings

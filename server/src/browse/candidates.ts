@@ -67,7 +67,7 @@ export function createCandidateReader({ db, now }: QueryScope, search: Search): 
     if (readCount > candidates.length && !isExhausted) {
       const [afterValue, afterId] = candidates.at(-1) ?? [];
       const limit = timeZone ? readCount * READ_AHEAD_FACTOR : count;
-      const rows = await getCandidateQuery(query.sort)(db, {
+      const rows = await getCandidateQuery(query.sort).execute(db, {
         ...filters,
         afterValue,
         afterId,

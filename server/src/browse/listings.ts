@@ -37,7 +37,7 @@ interface Listing {
 }
 
 /** Omits stylists who have blocked the client. */
-export const selectListings = prepareQuery(
+export const listingsQuery = prepareQuery(
   (
     _db,
     values: Placeholders<{ stylistIds: string[]; clientId: string; now: Date }>,
