@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabScreen } from '../../components/common/screen';
-
-export default function FavouritesRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tabs.favourites')} />;
-}
+export { FavouritesScreen as default } from '../../components/favourites/favourites-screen';

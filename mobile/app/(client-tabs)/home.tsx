@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-import { GreetingHeader } from '../../components/common/greeting-header';
-import { Screen } from '../../components/common/screen';
-
-export default function HomeRoute(): ReactNode {
-  return <Screen header={<GreetingHeader />} />;
-}
+export { HomeScreen as default } from '../../components/browse/home-screen';

@@ -1,0 +1,1 @@
+export { StylistProfileScreen as default } from '../../../../components/stylist-profile/stylist-profile-screen';
