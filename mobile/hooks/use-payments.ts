@@ -4,7 +4,7 @@ import { bookingsApi } from '../store/api/bookings-api';
 import { paymentsApi } from '../store/api/payments-api';
 import { useAppDispatch } from '../store/hooks';
 
-/** Both methods reject with an `ApiError`, and resolve once the cache shows their outcome. */
+/** `savePaymentMethod` and `charge` reject with an `ApiError`, or resolve once the cache is current. */
 interface Payments {
   /** Opens the processor's card page. Resolves to null if the user closes it. */
   savePaymentMethod: () => Promise<PaymentMethod | null>;
@@ -15,11 +15,17 @@ interface Payments {
     attempt: number,
     paymentMethodId?: string,
   ) => Promise<PayResult>;
+  /**
+   * Reloads the booking, and has the server ask the processor about its pending charge, if any.
+   * It never starts a charge. Resolves to whether the booking could be read.
+   */
+  checkCharge: (bookingId: string) => Promise<boolean>;
 }
 
 const REFETCH_ONCE = { forceRefetch: true, subscribe: false };
 
 const { beginCardSetup, finishCardSetup, listPaymentMethods, payBooking } = paymentsApi.endpoints;
+const { getBooking } = bookingsApi.endpoints;
 
 export function usePayments(): Payments {
   const dispatch = useAppDispatch();
@@ -35,8 +41,17 @@ export function usePayments(): Payments {
     async charge(bookingId, tipCents, attempt, paymentMethodId) {
       const input = { bookingId, tipCents, attempt, paymentMethodId };
       const result = await dispatch(payBooking.initiate(input)).unwrap();
-      await dispatch(bookingsApi.endpoints.getBooking.initiate(bookingId, REFETCH_ONCE));
+      await dispatch(getBooking.initiate(bookingId, REFETCH_ONCE));
       return result;
+    },
+    async checkCharge(bookingId) {
+      const { data, isSuccess } = await dispatch(getBooking.initiate(bookingId, REFETCH_ONCE));
+      if (isSuccess && data.payment?.isPending) {
+        // The server ignores the tip of an attempt that it already holds.
+        const { attempt } = data.payment;
+        await dispatch(payBooking.initiate({ bookingId, attempt, tipCents: 0 }));
+      }
+      return isSuccess;
     },
   };
 }

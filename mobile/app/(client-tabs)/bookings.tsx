@@ -1,8 +1,1 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabScreen } from '../../components/common/screen';
-
-export default function BookingsRoute(): ReactNode {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tabs.bookings')} />;
-}
+export { BookingsScreen as default } from '../../components/bookings/bookings-screen';

@@ -31,6 +31,8 @@ interface SlotPickerProps {
   durationMin: number;
   selection: SlotSelection;
   onChange: (selection: SlotSelection) => void;
+  /** Controls that jump to a day, shown above the strip. */
+  shortcuts?: ReactNode;
 }
 
 /** A strip of days over a grid of start times, on the stylist's wall clock. */
@@ -39,6 +41,7 @@ export function SlotPicker({
   durationMin,
   selection,
   onChange,
+  shortcuts,
 }: SlotPickerProps): ReactNode {
   const { t } = useTranslation('booking-parts');
   const { fontScale } = useWindowDimensions();
@@ -74,6 +77,7 @@ export function SlotPicker({
         title={t('slots.day')}
         detail={formatDate(day.date, 'monthYear')}
       />
+      {shortcuts}
       <DayStrip
         days={days}
         today={getToday(timeZone)}
