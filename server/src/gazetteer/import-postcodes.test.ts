@@ -47,6 +47,9 @@ test.for([
   ['a byte order mark', [`\ufeff${HEADER}`, VALID_ROW]],
   ['mixed line endings', [`${HEADER}\r`, VALID_ROW, '']],
   ['empty rows', [HEADER, '', '  ', ',,', VALID_ROW]],
+  ['semicolons and decimal commas', ['postcode;latitude;longitude', 'N1 1AA;51,5;-0,1']],
+  ['tabs', ['postcode\tlatitude\tlongitude', 'N1 1AA\t51.5\t-0.1']],
+  ['a title above the header', ['Postcode list, May 2027', '', HEADER, VALID_ROW]],
   ['a repeated row', [HEADER, VALID_ROW, VALID_ROW]],
 ] as [string, string[]][])('reads a file with %s', async ([, lines], { api }) => {
   await importLines(api.pool, lines);

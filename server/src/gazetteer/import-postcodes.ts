@@ -1,10 +1,17 @@
 import { createReadStream } from 'node:fs';
+import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
-import { parse, type Info } from 'csv-parse';
+import { parse, type Info, type Options } from 'csv-parse';
 import type { Pool, PoolClient } from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
-import { findColumnIndexes, parsePostcodeRow, type ColumnIndexes } from './postcode-rows';
+import {
+  findColumnIndexes,
+  isHeaderRow,
+  parsePostcodeRow,
+  type ColumnIndexes,
+} from './postcode-rows';
 
+const DELIMITERS = [',', ';', '\t', '|'];
 const PROGRESS_INTERVAL_ROWS = 100_000;
 const COPY_CHUNK_LENGTH = 64 * 1024;
 /** Keeps an unclosed quote from buffering the rest of the file. */
@@ -17,6 +24,16 @@ interface ImportResult {
 }
 
 type ProgressListener = (rowCount: number) => void;
+
+/** Finds the header, which may follow title rows, and takes the file's delimiter from it. */
+async function locateHeader(filePath: string): Promise<Options> {
+  const head = await text(createReadStream(filePath, { end: MAX_RECORD_LENGTH }));
+  for (const [index, line] of head.split(/\r\n|\n|\r/).entries()) {
+    const delimiter = DELIMITERS.find((candidate) => isHeaderRow(line.split(candidate)));
+    if (delimiter) return { delimiter, from_line: index + 1 };
+  }
+  return {};
+}
 
 /** Streams the file into the temporary table `staged_postcodes`. */
 async function stagePostcodes(
@@ -54,9 +71,11 @@ async function stagePostcodes(
 
   await client.query(`
     create temporary table staged_postcodes (like postcodes, line_number integer) on commit drop`);
+  const headerOptions = await locateHeader(filePath);
   await pipeline(
     createReadStream(filePath),
     parse({
+      ...headerOptions,
       bom: true,
       info: true,
       ltrim: true,

@@ -22,15 +22,25 @@ export interface CsvRow {
   lineNumber: number;
 }
 
+function normalizeHeader(cell: string): string {
+  return cell.replaceAll('"', '').trim().toLowerCase().replaceAll('_', ' ');
+}
+
+/** Whether `cells` name at least two of our columns, which a title row would not. */
+export function isHeaderRow(cells: string[]): boolean {
+  const knownNames = Object.values(HEADER_NAMES).flat();
+  return cells.filter((cell) => knownNames.includes(normalizeHeader(cell))).length >= 2;
+}
+
 export function findColumnIndexes({ cells, lineNumber }: CsvRow): ColumnIndexes {
-  const headers = cells.map((cell) => cell.trim().toLowerCase().replaceAll('_', ' '));
+  const headers = cells.map(normalizeHeader);
 
   function findIndex(column: Column): number {
     const header = HEADER_NAMES[column].find((name) => headers.includes(name));
     if (header) return headers.indexOf(header);
     throw new Error(
       `Line ${lineNumber}: the header ${JSON.stringify(cells.join().slice(0, 80))} has no ${column} column. ` +
-        `Expected comma-separated UTF-8 with one of: ${HEADER_NAMES[column].join(', ')}.`,
+        `Expected a UTF-8 file with one of: ${HEADER_NAMES[column].join(', ')}.`,
     );
   }
 
@@ -54,17 +64,22 @@ export function parsePostcodeRow(
     throw new Error(`Line ${lineNumber}: ${column} "${readCell(column)}" is not ${expected}.`);
   }
 
+  // Degrees are below 1,000, so a comma can only be a decimal mark.
+  function readNumber(column: Column): number {
+    return Number(readCell(column).replace(',', '.').replace('−', '-') || NaN);
+  }
+
   function parseDegrees(column: 'latitude' | 'longitude'): number {
-    const degrees = Number(readCell(column) || NaN);
+    const degrees = readNumber(column);
     const max = MAX_DEGREES[column];
     if (Math.abs(degrees) <= max) return degrees;
-    return rejectCell(column, `a number from -${max} to ${max} with a decimal point`);
+    return rejectCell(column, `a number from -${max} to ${max}`);
   }
 
   const code = readCell('postcode').replace(/\s/g, '').toUpperCase();
   if (!POSTCODE.test(code)) rejectCell('postcode', 'a full UK postcode');
   if (!readCell('latitude') && !readCell('longitude')) return null;
-  if (Number(readCell('latitude')) === ONS_MISSING_LATITUDE) return null;
+  if (readNumber('latitude') === ONS_MISSING_LATITUDE) return null;
 
   const lat = parseDegrees('latitude');
   const lng = parseDegrees('longitude');
