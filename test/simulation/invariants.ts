@@ -3,7 +3,7 @@ import type { Marketplace } from './marketplace';
 
 const IS_CHARGED = `payments.status in ('settled', 'refunded')`;
 
-/** Each query returns the rows that violate its invariant. None reuses the server's arithmetic. */
+/** Each query returns the rows that violate its invariant. */
 const VIOLATION_QUERIES = {
   'a stylist’s bookings are at least 30 minutes apart': `
     with live as (
@@ -59,6 +59,10 @@ const VIOLATION_QUERIES = {
         select coalesce(sum(stylist_share_cents), 0) from refunds
         where stylist_id = balances.stylist_id and status = 'settled'
       )`,
+  'browse lists each approved stylist with their current prices, hours and rating': `
+    select stylist_id from stylist_listings as stored
+    full join stylist_listing_sources as source using (stylist_id)
+    where stored::text is distinct from source::text`,
   'a position is kept only while the stylist is on the way': `
     select id from location_pings join bookings on id = booking_id where status <> 'on_the_way'`,
   'a deleted account has no active booking': `
