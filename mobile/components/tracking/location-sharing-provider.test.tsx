@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@hearthcut/core/durations';
-import type { BookingStatus } from '@hearthcut/core/lifecycle';
+import type { Booking } from '@hearthcut/core/schemas/bookings';
+import type { Dispute } from '@hearthcut/core/schemas/disputes';
 import { LOCATION_SHARING_AFTER_START_MS } from '@hearthcut/core/travel';
 import { act, render } from '@testing-library/react-native';
 import { createSignedInWrapper } from '../../../test/jest/signed-in-wrapper';
@@ -27,21 +28,28 @@ async function launchOnTheWay(startResult: SharingStartResult = 'started') {
       position: { watchPosition, getCurrentPosition: jest.fn() },
     },
   );
-  let status: BookingStatus = 'on_the_way';
+  let job: Partial<Booking> = {
+    id: 'b1',
+    status: 'on_the_way',
+    startAt,
+    endAt: startAt,
+    client: { name: 'Sophie', photoUrl: null, phone: null },
+    disputes: [],
+  };
   sendRequest.mockImplementation(async () => ({
-    items: [{ id: 'b1', status, startAt, endAt: startAt, client: { name: 'Sophie' } }],
+    items: [job],
     nextCursor: null,
   }));
 
-  async function setJobStatus(nextStatus: BookingStatus) {
-    status = nextStatus;
+  async function updateJob(changes: Partial<Booking>) {
+    job = { ...job, ...changes };
     act(() => void store.dispatch(baseApi.util.invalidateTags(['BookingList'])));
     await advanceClock(MINUTE_MS);
   }
 
   const { unmount } = render(<LocationSharingProvider />, { wrapper });
   await advanceClock(MINUTE_MS);
-  return { startSharing, stopSharing, watchPosition, stopWatching, setJobStatus, unmount };
+  return { startSharing, stopSharing, watchPosition, stopWatching, updateJob, unmount };
 }
 
 test('resumes sharing for a job that is on the way at launch', async () => {
@@ -55,9 +63,9 @@ test('resumes sharing for a job that is on the way at launch', async () => {
 test.each(['arrived', 'cancelled'] as const)(
   'stops sharing when the job becomes %s',
   async (status) => {
-    const { setJobStatus, stopSharing, stopWatching } = await launchOnTheWay();
+    const { updateJob, stopSharing, stopWatching } = await launchOnTheWay();
 
-    await setJobStatus(status);
+    await updateJob({ status });
 
     expect(stopWatching).toHaveBeenCalled();
     expect(stopSharing).toHaveBeenCalled();
@@ -68,6 +76,15 @@ test('stops sharing when the sharing window closes, though the job is still on t
   const { stopSharing, stopWatching } = await launchOnTheWay();
 
   await advanceClock(LOCATION_SHARING_AFTER_START_MS);
+
+  expect(stopWatching).toHaveBeenCalled();
+  expect(stopSharing).toHaveBeenCalled();
+});
+
+test('stops sharing once the stylist has made a safety report', async () => {
+  const { updateJob, stopSharing, stopWatching } = await launchOnTheWay();
+
+  await updateJob({ disputes: [{ kind: 'safety', outcome: null } as Dispute] });
 
   expect(stopWatching).toHaveBeenCalled();
   expect(stopSharing).toHaveBeenCalled();

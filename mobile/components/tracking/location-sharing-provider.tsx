@@ -1,3 +1,4 @@
+import type { Booking } from '@hearthcut/core/schemas/bookings';
 import { isLocationShared } from '@hearthcut/core/travel';
 import {
   createContext,
@@ -14,6 +15,7 @@ import { flattenPages } from '../../store/api/base-api';
 import { useListBookingsInfiniteQuery } from '../../store/api/bookings-api';
 import { useAppDispatch } from '../../store/hooks';
 import { startLocationSharing, type SharingStatus } from '../../store/sync/location-sharing';
+import { hasOpenDispute } from '../safety/open-dispute';
 
 interface LocationSharing {
   /** The job whose client is sent the position, if any. */
@@ -30,6 +32,12 @@ export function useLocationSharing(): LocationSharing {
   return sharing;
 }
 
+function shouldShareLocation(job: Booking, now: Date): boolean {
+  // A stylist who had to leave must not be followed on the map.
+  if (hasOpenDispute(job, 'safety')) return false;
+  return isLocationShared({ status: job.status, startAt: new Date(job.startAt) }, now);
+}
+
 /**
  * Shares a stylist's position while one of their jobs is on the way. It follows the job list
  * instead of the status button, so it resumes after a restart and stops whoever ends the journey.
@@ -43,9 +51,7 @@ export function LocationSharingProvider({ children }: PropsWithChildren): ReactN
   const [status, setStatus] = useState<SharingStatus>('locating');
   const [restartCount, setRestartCount] = useState(0);
 
-  const bookingId = flattenPages(jobPages).find((job) =>
-    isLocationShared({ status: job.status, startAt: new Date(job.startAt) }, now),
-  )?.id;
+  const bookingId = flattenPages(jobPages).find((job) => shouldShareLocation(job, now))?.id;
   const hasSharingEnded = jobPages !== undefined && bookingId === undefined;
 
   useEffect(
