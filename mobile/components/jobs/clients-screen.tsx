@@ -4,8 +4,7 @@ import { useListClientRecordsInfiniteQuery } from '../../store/api/client-record
 import { EmptyState } from '../common/empty-state';
 import { PagedList } from '../common/paged-list';
 import { DetailScreen } from '../common/screen';
-import { Skeleton, SkeletonBlock } from '../common/skeleton';
-import { ClientRecordCard } from './client-record-card';
+import { ClientRecordCard, ClientRecordSkeleton } from './client-record-card';
 
 export function ClientsScreen(): ReactNode {
   const { t } = useTranslation('jobs');
@@ -17,11 +16,7 @@ export function ClientsScreen(): ReactNode {
         getKey={(record) => record.clientId}
         renderItem={(record) => <ClientRecordCard record={record} />}
         estimatedItemHeight={140}
-        skeleton={
-          <Skeleton repeatCount={3}>
-            <SkeletonBlock className="h-32" />
-          </Skeleton>
-        }
+        skeleton={<ClientRecordSkeleton cardCount={3} />}
         emptyState={
           <EmptyState
             drawing="scissors"

@@ -1,5 +1,6 @@
 import { findAction } from '@hearthcut/core/booking-actions';
 import { CALLED_OFF_STATUSES, hasStatus } from '@hearthcut/core/lifecycle';
+import { formatPhone } from '@hearthcut/core/phone';
 import type { AddressSnapshot } from '@hearthcut/core/schemas/addresses';
 import type { Booking } from '@hearthcut/core/schemas/bookings';
 import type { ReactNode } from 'react';
@@ -8,6 +9,7 @@ import { View } from 'react-native';
 import { useDevice } from '../../lib/device/device-context';
 import { useGetClientRecordQuery } from '../../store/api/client-records-api';
 import { Banner } from '../common/banner';
+import { IconLine } from '../common/icon-line';
 import { PinnedFooter } from '../common/pinned-footer';
 import { DetailScreen } from '../common/screen';
 import { ScreenBody } from '../common/screen-body';
@@ -18,7 +20,7 @@ import { ReportProblemButton } from '../safety/report-problem-button';
 import { SafetyButton } from '../safety/safety-button';
 import { HomePin } from '../tracking/map-pins';
 import { SharingNotice } from '../tracking/sharing-notice';
-import { ClientRecordCard } from './client-record-card';
+import { ClientRecordCard, ClientRecordSkeleton } from './client-record-card';
 import { ClientRow } from './client-row';
 import { JobCardFrame } from './job-card-frame';
 import { JobFacts } from './job-facts';
@@ -57,13 +59,15 @@ function JobMap({ address }: { address: AddressSnapshot }): ReactNode {
 }
 
 function ClientRecordSection({ clientId }: { clientId: string }): ReactNode {
-  const { currentData: record } = useGetClientRecordQuery(clientId);
+  const { currentData: record, isLoading } = useGetClientRecordQuery(clientId);
+  if (isLoading) return <ClientRecordSkeleton />;
   return record && <ClientRecordCard record={record} />;
 }
 
 /** The stylist's view of a booking in any status. */
 export function JobScreen({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation('jobs');
+  const { phone } = booking.client;
   const step = findNextStep(booking);
   const footer = (step || findAction(booking, 'accept')) && (
     <PinnedFooter>
@@ -82,6 +86,7 @@ export function JobScreen({ booking }: { booking: Booking }): ReactNode {
         <MoveSection booking={booking} />
         <JobCardFrame booking={booking}>
           <ClientRow booking={booking} controls={<ContactButtons booking={booking} />} />
+          {phone !== null && <IconLine icon="phone-outline">{formatPhone(phone)}</IconLine>}
           <JobFacts booking={booking} />
           <SharingNotice booking={booking} />
         </JobCardFrame>

@@ -1,13 +1,12 @@
 import { findAction } from '@hearthcut/core/booking-actions';
 import type { Booking } from '@hearthcut/core/schemas/bookings';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useRole } from '../../hooks/use-account';
 import { useBottomInset } from '../../hooks/use-bottom-inset';
-import { useGetBookingQuery } from '../../store/api/bookings-api';
+import { useRouteBooking } from '../booking-parts/booking-query-state';
 import { IconLine } from '../common/icon-line';
 import { PinnedFooter } from '../common/pinned-footer';
 import { QueryState } from '../common/query-state';
@@ -33,8 +32,7 @@ function ChatFooter({ booking }: { booking: Booking }): ReactNode {
 }
 
 export function ChatScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useGetBookingQuery(id);
+  const query = useRouteBooking();
   const bottomInset = useBottomInset();
   return (
     <KeyboardAvoidingView

@@ -1,7 +1,7 @@
 import type { Booking } from '@hearthcut/core/schemas/bookings';
 import type { Message } from '@hearthcut/core/schemas/messages';
-import { LegendList } from '@legendapp/list/react-native';
-import { useEffect, type ReactNode } from 'react';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIST_KEYBOARD_PROPS } from '../../constants/list-keyboard';
 import { spacing } from '../../constants/theme';
@@ -70,13 +70,19 @@ export function MessageList({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation('messages');
   const query = useListMessagesInfiniteQuery(booking.id);
   const [markMessagesRead] = useMarkMessagesReadMutation();
+  const listRef = useRef<LegendListRef>(null);
   const messages = flattenPages(query.currentData).reverse();
   const newestMessageId = messages.at(-1)?.id;
+  const isNewestMessageOwn = useRole() === messages.at(-1)?.senderRole;
   const shouldMarkRead = useIsScreenVisible() && booking.unreadMessageCount > 0;
 
   useEffect(() => {
     if (shouldMarkRead && newestMessageId) void markMessagesRead(booking.id);
   }, [shouldMarkRead, newestMessageId, booking.id, markMessagesRead]);
+
+  useEffect(() => {
+    if (isNewestMessageOwn) void listRef.current?.scrollToEnd({ animated: false });
+  }, [isNewestMessageOwn, newestMessageId]);
 
   return (
     <QueryState query={query} skeleton={<MessageListSkeleton />}>
@@ -87,6 +93,7 @@ export function MessageList({ booking }: { booking: Booking }): ReactNode {
           </ScreenBody>
         ) : (
           <LegendList
+            ref={listRef}
             data={messages}
             keyExtractor={(message) => message.id}
             renderItem={({ item, index, data }) => (

@@ -2,7 +2,6 @@ import { MINUTE_MS } from '@hearthcut/core/durations';
 import type { Slots } from '@hearthcut/core/schemas/availability';
 import type { Booking } from '@hearthcut/core/schemas/bookings';
 import { toWallClock } from '@hearthcut/core/time-format';
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../hooks/use-money';
@@ -10,11 +9,8 @@ import { useOtherParty } from '../../hooks/use-other-party';
 import { useSnackbar } from '../../hooks/use-snackbar';
 import { useVisitTime } from '../../hooks/use-visit-time';
 import { goBack } from '../../lib/navigation';
-import {
-  useGetBookingQuery,
-  useGetMoveSlotsQuery,
-  useProposeMoveMutation,
-} from '../../store/api/bookings-api';
+import { useGetMoveSlotsQuery, useProposeMoveMutation } from '../../store/api/bookings-api';
+import { useRouteBooking } from '../booking-parts/booking-query-state';
 import { PartyRow } from '../booking-parts/party-row';
 import {
   getFreeStart,
@@ -29,6 +25,7 @@ import { QueryState } from '../common/query-state';
 import { DetailScreen } from '../common/screen';
 import { ScreenBody } from '../common/screen-body';
 import { Text } from '../common/text';
+import { LateCancelNotice } from './late-cancel-notice';
 
 /** The server ignores the booking being moved, so its own start is among the free times. */
 function excludeStart(slots: Slots, excludedStart: string): Slots {
@@ -92,14 +89,14 @@ function MoveForm({ booking }: { booking: Booking }): ReactNode {
           />
         )}
       </QueryState>
+      {startAt !== null && <LateCancelNotice booking={booking} newStartAt={startAt} />}
     </ScreenBody>
   );
 }
 
 export function MoveScreen(): ReactNode {
   const { t } = useTranslation('moves');
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useGetBookingQuery(id);
+  const query = useRouteBooking();
   return (
     <DetailScreen title={t('title')}>
       <QueryState

@@ -9,6 +9,7 @@ import { useAcceptMoveMutation, useDeclineMoveMutation } from '../../store/api/b
 import { Banner } from '../common/banner';
 import { Button } from '../common/button';
 import { ButtonRow } from '../common/button-row';
+import { LateCancelNotice } from './late-cancel-notice';
 
 /** A pending proposal to move the visit, with its answers. Renders nothing without one. */
 export function MoveSection({ booking }: { booking: Booking }): ReactNode {
@@ -43,6 +44,7 @@ export function MoveSection({ booking }: { booking: Booking }): ReactNode {
       title={t(`${direction}.title`, { name, time: formatDayAndTime(startAt, booking.timeZone) })}
       message={t(`${direction}.message`, { name })}
     >
+      <LateCancelNotice booking={booking} newStartAt={startAt} />
       <ButtonRow>
         <Button
           label={t(`${direction}.decline`)}

@@ -21,8 +21,8 @@ interface StylistPinProps {
 
 export function StylistPin({ stylist, isStale }: StylistPinProps): ReactNode {
   return (
-    <View className={`rounded-full p-3.5 ${isStale ? 'opacity-70' : 'bg-accent/20'}`}>
-      <View className={`rounded-full p-1 ${isStale ? 'bg-outline' : 'bg-accent'}`}>
+    <View className={`rounded-full p-3.5 ${isStale ? '' : 'bg-accent/20'}`}>
+      <View className={`rounded-full p-1 ${isStale ? 'bg-secondary' : 'bg-accent'}`}>
         <Avatar name={stylist.name} photoUrl={stylist.photoUrl} size={48} />
       </View>
     </View>

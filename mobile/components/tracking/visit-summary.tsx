@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useMoney } from '../../hooks/use-money';
 import { useVisitTime } from '../../hooks/use-visit-time';
 import { PriceBreakdown } from '../booking-parts/price-breakdown';
+import { formatServiceNames } from '../booking-parts/service-names';
 import { Card } from '../common/card';
 import { IconLine } from '../common/icon-line';
 import { Sheet } from '../common/sheet';
@@ -22,9 +23,7 @@ export function VisitSummary({ booking }: { booking: Booking }): ReactNode {
       <Touchable accessibilityHint={t('openBreakdown')} onPress={() => setIsBreakdownOpen(true)}>
         <Card variant="raised">
           <View className="flex-row items-start justify-between gap-3">
-            <IconLine icon="content-cut">
-              {booking.items.map((item) => item.nameSnapshot).join(', ')}
-            </IconLine>
+            <IconLine icon="content-cut">{formatServiceNames(booking.items)}</IconLine>
             <View className="flex-row items-center gap-2">
               <Text color="secondary">{t('booking-parts:price.total')}</Text>
               <Text variant="row" color="price" isBold>
