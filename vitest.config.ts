@@ -2,8 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    // Each worker's API opens about 16 connections, and PostgreSQL allows 100 by default.
-    maxWorkers: 3,
+    // A test file with two API processes opens about 30 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: 2,
     testTimeout: 120_000,
     hookTimeout: 120_000,
     restoreMocks: true,

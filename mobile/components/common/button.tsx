@@ -12,11 +12,11 @@ interface Appearance {
 }
 
 const APPEARANCES = {
-  accent: { className: 'bg-accent px-3', color: 'ground' },
-  go: { className: 'bg-go px-3', color: 'ground' },
+  accent: { className: 'border border-accent bg-accent px-3', color: 'ground' },
+  go: { className: 'border border-go bg-go px-3', color: 'ground' },
   outline: { className: 'border border-accent px-3', color: 'accent' },
   muted: { className: 'border border-outline px-3', color: 'text' },
-  danger: { className: 'bg-hairline px-3', color: 'danger' },
+  danger: { className: 'border border-hairline bg-hairline px-3', color: 'danger' },
   link: { className: '', color: 'accentLight' },
 } satisfies Record<string, Appearance>;
 
@@ -24,7 +24,7 @@ type ButtonVariant = keyof typeof APPEARANCES;
 
 function getAppearance(variant: ButtonVariant, isDisabled: boolean): Appearance {
   if (!isDisabled) return APPEARANCES[variant];
-  const surface = variant === 'link' ? '' : 'bg-hairline px-3';
+  const surface = variant === 'link' ? '' : 'border border-hairline bg-hairline px-3';
   return { className: `${surface} opacity-70`, color: 'secondary' };
 }
 

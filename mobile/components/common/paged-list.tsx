@@ -31,6 +31,8 @@ interface PagedListProps<Item> {
   /** Scrolls with the rows, and remounts when they load: keep inputs above the list instead. */
   header?: ReactElement;
   separator?: keyof typeof SEPARATORS;
+  /** Extra space after the last row, for a control that floats over the list. */
+  bottomClearance?: number;
 }
 
 const SEPARATORS = {
@@ -48,6 +50,7 @@ export function PagedList<Item>({
   emptyState,
   header,
   separator = 'gap',
+  bottomClearance = 0,
 }: PagedListProps<Item>): ReactNode {
   const bottomInset = useBottomInset();
   const refreshProps = usePullToRefresh(query.refetch);
@@ -103,7 +106,7 @@ export function PagedList<Item>({
         contentContainerStyle={{
           paddingLeft: spacing.large,
           paddingRight: spacing.large,
-          paddingBottom: bottomInset + spacing.large,
+          paddingBottom: bottomInset + bottomClearance + spacing.large,
         }}
       />
     </>

@@ -72,10 +72,21 @@ function PresentedSheet({
   });
   const requestClose = useCallback(() => void closeHandlerRef.current?.(), []);
 
+  const unmountedModalRef = useRef<BottomSheetModal>(null);
   useEffect(() => {
+    const modal = modalRef.current;
+    unmountedModalRef.current = null;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
+    return () => {
+      unmountedModalRef.current = modal;
+    };
   }, []);
+
+  // The library ignores an unmount that precedes the opening animation, and opens the sheet anyway.
+  function dismissIfUnmounted(snapIndex: number): void {
+    if (snapIndex === 0) unmountedModalRef.current?.dismiss();
+  }
 
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
@@ -104,6 +115,7 @@ function PresentedSheet({
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={dismissIfUnmounted}
       onDismiss={requestClose}
       stackBehavior="push"
       enablePanDownToClose={!hasUnsavedInput}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { colors, fontFamilies, fontSizes, type ColorName } from '../../constants/theme';
 
 export type TextVariant = keyof typeof fontSizes;
@@ -27,7 +27,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[fontSizes[variant], { fontFamily, color: colors[color] }, style]}
+      // Not an array: NativeWind appends to one, and the React Compiler would reuse the result.
+      style={StyleSheet.flatten([fontSizes[variant], { fontFamily, color: colors[color] }, style])}
       {...props}
     />
   );
