@@ -67,6 +67,18 @@ test('an address that is not found keeps its line and asks for the town', async 
   expect(calculateDistanceKm(address, LUDLOW)).toBeLessThan(2);
 });
 
+test('an address added from the sheet comes back chosen', async ({ api, openApp }) => {
+  const page = await openApp(await createAccount(api, 'client', 'Isla Munro'), '/home');
+
+  await page.getByRole('button', { name: 'Change address' }).click();
+  await page.getByRole('button', { name: 'Add an address' }).click();
+  await findAddress(page, '2 Mill Street, Ludlow');
+  await placePinAndSave(page);
+
+  await expect(page.getByText('Home · 2 Mill Street, Ludlow')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('an edited address shows in the list', async ({ client, openApp }) => {
   const page = await openApp(client, '/client/addresses');
 

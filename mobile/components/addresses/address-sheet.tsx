@@ -35,17 +35,18 @@ export function AddressSheet({
 
   // The sheet stays mounted under the address form, so it sees the new address join the list.
   const addedAddress =
-    idsBeforeAdding && query.data?.find(({ id }) => !idsBeforeAdding.includes(id));
+    idsBeforeAdding && query.currentData?.find(({ id }) => !idsBeforeAdding.includes(id));
   const selectAddedAddress = useEffectEvent(selectAddress);
   useEffect(() => {
     if (addedAddress) selectAddedAddress(addedAddress);
   }, [addedAddress]);
 
   function openAddressForm(): void {
-    setIdsBeforeAdding(query.data?.map(({ id }) => id));
+    setIdsBeforeAdding(query.currentData?.map(({ id }) => id));
     router.push('/client/address');
   }
 
+  if (addedAddress) return null;
   return (
     <Sheet title={t('sheet.title')} onClose={onClose}>
       <QueryState query={query} skeleton={<AddressRowsSkeleton />}>

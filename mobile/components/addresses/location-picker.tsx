@@ -160,7 +160,7 @@ export function LocationPicker<Input extends FieldValues, Output>({
         />
       </View>
       {issue && <LookupFollowUp issue={issue} onResolve={showMatches} />}
-      {isPinOutdated && !issue && <Banner tone="warning" message={t('picker.lineChanged')} />}
+      {isPinOutdated && <Banner tone="warning" message={t('picker.lineChanged')} />}
       {focus && <PinMap focus={focus} point={point} radiusKm={radiusKm} onMove={movePin} />}
       <FieldError message={errorMessage} />
       <Text variant="meta" color="secondary">

@@ -1,7 +1,7 @@
 import { formatDate, formatMinuteOfDay } from '@hearthcut/core/time-format';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useMoney } from '../../hooks/use-money';
 import { usePreferences } from '../../hooks/use-preferences';
 import { Chip } from '../common/chip';
@@ -90,7 +90,13 @@ export function BrowseToolbar({
         value={filters.service}
         onChange={(service) => onFiltersChange({ ...filters, service })}
       />
-      <View className="flex-row flex-wrap gap-x-2">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        className="-mx-4"
+        contentContainerClassName="gap-2 px-4"
+      >
         {activeFilters.map(({ label, icon, removal }) => (
           <Chip
             key={icon}
@@ -101,7 +107,7 @@ export function BrowseToolbar({
             onPress={() => onFiltersChange({ ...filters, ...removal })}
           />
         ))}
-      </View>
+      </ScrollView>
       {isSheetOpen && (
         <FilterSheet
           filters={filters}

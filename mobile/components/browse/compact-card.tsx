@@ -21,7 +21,7 @@ export function CompactCard({ stylist }: { stylist: StylistCard }): ReactNode {
   return (
     <View role="article" aria-label={name} className={CARD_SURFACES.raised}>
       <Touchable onPress={() => openStylistProfile(id)} className="flex-row gap-3 p-2">
-        <View className="h-28 w-28 overflow-hidden rounded-photo">
+        <View className="min-h-28 w-28 overflow-hidden rounded-photo">
           {coverUrl ? (
             <ApiImage url={coverUrl} className="flex-1" />
           ) : (
@@ -38,6 +38,7 @@ export function CompactCard({ stylist }: { stylist: StylistCard }): ReactNode {
           <RatingSummary stylist={stylist} variant="short" />
           <NextFreeLine stylist={stylist} />
           <AllInPrice
+            isStacked
             prefix={t('card.from')}
             priceCents={stylist.lowestPriceCents}
             travelFeeCents={stylist.travelFeeCents}

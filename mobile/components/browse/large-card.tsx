@@ -65,7 +65,7 @@ export function LargeCard({ stylist }: { stylist: StylistCard }): ReactNode {
             <RatingSummary stylist={stylist} />
             <NextFreeLine stylist={stylist} />
           </View>
-          <View className="flex-row justify-between gap-3">
+          <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1">
             <AllInPrice
               prefix={t('card.from')}
               priceCents={stylist.lowestPriceCents}

@@ -1,3 +1,4 @@
+import { BOOKING_HORIZON_DAYS } from '@hearthcut/core/booking-horizon';
 import { addDays } from '@hearthcut/core/calendar-dates';
 import { MINUTES_PER_DAY } from '@hearthcut/core/durations';
 import { formatDate, formatMinuteOfDay } from '@hearthcut/core/time-format';
@@ -45,7 +46,8 @@ export function TimeFilter({ date, startMin, onChange }: TimeFilterProps): React
   );
   const dayOptions = includeChosen(suggestedDates, date).map((value, index) => ({
     value,
-    label: relativeLabels[index] ?? formatDate(value, 'short'),
+    label:
+      relativeLabels[index] ?? formatDate(value, index < SUGGESTED_DAY_COUNT ? 'weekday' : 'short'),
   }));
   const timeOptions = includeChosen(SUGGESTED_START_MINS, startMin).map((value) => ({
     value,
@@ -101,6 +103,7 @@ export function TimeFilter({ date, startMin, onChange }: TimeFilterProps): React
           title={t('filters.pickDay')}
           initialValue={date ?? today}
           minDate={today}
+          maxDate={addDays(today, BOOKING_HORIZON_DAYS)}
           onConfirm={(value) => changeChoice({ date: value, startMin })}
         />
       )}

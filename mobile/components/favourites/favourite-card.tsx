@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useVisitTime } from '../../hooks/use-visit-time';
+import { formatServiceNames } from '../booking-parts/service-names';
 import { Avatar } from '../common/avatar';
 import { Button } from '../common/button';
 import { ButtonRow } from '../common/button-row';
@@ -28,9 +29,7 @@ function LastBooking({ favourite: { name, lastBooking } }: { favourite: Favourit
   }
   return (
     <View className="gap-1">
-      <IconLine icon="content-cut">
-        {lastBooking.items.map((item) => item.nameSnapshot).join(', ')}
-      </IconLine>
+      <IconLine icon="content-cut">{formatServiceNames(lastBooking.items)}</IconLine>
       <IconLine icon="history" color="secondary">
         {t('lastBooking', { day: formatDay(lastBooking.startAt, lastBooking.timeZone) })}
       </IconLine>

@@ -2,7 +2,7 @@ import { LIMITS } from '@hearthcut/core/limits';
 import { getFirstName } from '@hearthcut/core/names';
 import type { Booking } from '@hearthcut/core/schemas/bookings';
 import { reviewInputSchema } from '@hearthcut/core/schemas/reviews';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,8 +12,9 @@ import { useSnackbar } from '../../hooks/use-snackbar';
 import { useVisitTime } from '../../hooks/use-visit-time';
 import { useZodForm } from '../../hooks/use-zod-form';
 import { goBack } from '../../lib/navigation';
-import { useGetBookingQuery } from '../../store/api/bookings-api';
 import { useCreateReviewMutation } from '../../store/api/reviews-api';
+import { useRouteBooking } from '../booking-parts/booking-query-state';
+import { formatServiceNames } from '../booking-parts/service-names';
 import { Avatar } from '../common/avatar';
 import { Button } from '../common/button';
 import { EmptyState } from '../common/empty-state';
@@ -74,7 +75,7 @@ function ReviewForm({ booking }: { booking: Booking }): ReactNode {
           {t('write.question', { name: getFirstName(stylist.name) })}
         </Text>
         <Text color="secondary" className="text-center">
-          {items.map((item) => item.nameSnapshot).join(', ')} · {formatDay(startAt, timeZone)}
+          {formatServiceNames(items)} · {formatDay(startAt, timeZone)}
         </Text>
         <StarInput rating={ratingField.value} onChange={ratingField.onChange} />
         <FieldError message={ratingState.error?.message} />
@@ -123,8 +124,7 @@ function ReviewFormSkeleton(): ReactNode {
 
 export function WriteReviewScreen(): ReactNode {
   const { t } = useTranslation('reviews');
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useGetBookingQuery(id);
+  const query = useRouteBooking();
   return (
     <DetailScreen title={t('write.title')}>
       <QueryState query={query} skeleton={<ReviewFormSkeleton />}>

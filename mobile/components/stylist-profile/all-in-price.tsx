@@ -8,10 +8,17 @@ interface AllInPriceProps {
   priceCents: number;
   travelFeeCents: number;
   prefix?: string;
+  /** Puts the total on a line of its own. */
+  isStacked?: boolean;
 }
 
 /** "£40 · £49 with travel and fee" */
-export function AllInPrice({ priceCents, travelFeeCents, prefix }: AllInPriceProps): ReactNode {
+export function AllInPrice({
+  priceCents,
+  travelFeeCents,
+  prefix,
+  isStacked = false,
+}: AllInPriceProps): ReactNode {
   const { t } = useTranslation('stylist-profile');
   const { formatShortMoney } = useMoney();
   const { totalCents } = calculatePrice([{ priceCents }], travelFeeCents);
@@ -21,7 +28,8 @@ export function AllInPrice({ priceCents, travelFeeCents, prefix }: AllInPricePro
       <Text color="price" isBold>
         {formatShortMoney(priceCents)}
       </Text>
-      {` · ${t('allIn', { total: formatShortMoney(totalCents) })}`}
+      {isStacked ? '\n' : ' · '}
+      {t('allIn', { total: formatShortMoney(totalCents) })}
     </Text>
   );
 }

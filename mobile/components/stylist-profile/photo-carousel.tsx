@@ -10,6 +10,7 @@ import {
 import { ApiImage } from '../common/api-image';
 import { Text } from '../common/text';
 import { Touchable } from '../common/touchable';
+import { usePageSize } from './use-page-size';
 
 const MAX_DOT_COUNT = 6;
 
@@ -28,7 +29,7 @@ export function PhotoCarousel({
   onPress,
 }: PhotoCarouselProps): ReactNode {
   const { t } = useTranslation('stylist-profile');
-  const [pageSize, setPageSize] = useState({ width: 0, height: 0 });
+  const [pageSize, measurePage] = usePageSize();
   const [lastMountedIndex, setLastMountedIndex] = useState(0);
 
   function trackScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -46,12 +47,7 @@ export function PhotoCarousel({
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={64}
       onScroll={trackScroll}
-      // A hidden screen measures zero, which would reset the scroll offset.
-      onLayout={({
-        nativeEvent: {
-          layout: { width, height },
-        },
-      }) => width > 0 && setPageSize({ width, height })}
+      onLayout={measurePage}
       style={StyleSheet.absoluteFill}
     >
       {urls.map((url, index) => (

@@ -26,6 +26,8 @@ import { UnavailableBanner } from './unavailable-banner';
 /** The scroll offset at which the name in the hero passes under the top bar. */
 const TITLE_SCROLL_OFFSET = HERO_HEIGHT - 124;
 
+const styles = StyleSheet.create({ topBar: { pointerEvents: 'box-none' } });
+
 function ProfileSkeleton(): ReactNode {
   return (
     <Skeleton>
@@ -69,8 +71,6 @@ function TopBar({ profile, isSolid }: { profile?: StylistProfile; isSolid: boole
     </View>
   );
 }
-
-const styles = StyleSheet.create({ topBar: { pointerEvents: 'box-none' } });
 
 function ProfileDetails({ profile }: { profile: StylistProfile }): ReactNode {
   const { t } = useTranslation('stylist-profile');

@@ -15,6 +15,16 @@ export const addressesApi = baseApi.injectEndpoints({
     createAddress: build.mutation<Address, AddressInput>({
       query: (data) => ({ method: 'POST', url: '/me/addresses', data }),
       invalidatesTags: ['Address'],
+      // The screen under the form selects the new address, and must not wait for the refetch.
+      async onQueryStarted(_input, { dispatch, queryFulfilled }) {
+        const result = await queryFulfilled.catch(() => null);
+        if (!result) return;
+        dispatch(
+          addressesApi.util.updateQueryData('listAddresses', undefined, (addresses) => {
+            addresses.push(result.data);
+          }),
+        );
+      },
     }),
     updateAddress: build.mutation<Address, AddressInput & { addressId: string }>({
       query: ({ addressId, ...data }) => ({
