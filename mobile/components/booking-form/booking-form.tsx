@@ -39,6 +39,7 @@ export function BookingForm({ stylist, serviceId, previous }: BookingFormProps):
   );
   const [openSheet, setOpenSheet] = useState<'address' | 'card' | null>(null);
   const { draft, updateDraft, quote, address, card } = form;
+  const hasItems = quote.items.length > 0;
   const stylistName = getFirstName(stylist.name);
 
   function requestPart(part: MissingPart): void {
@@ -48,7 +49,9 @@ export function BookingForm({ stylist, serviceId, previous }: BookingFormProps):
 
   return (
     <ScreenBody
-      footer={<ConfirmFooter form={form} stylist={stylist} onMissingPart={requestPart} />}
+      footer={
+        hasItems && <ConfirmFooter form={form} stylist={stylist} onMissingPart={requestPart} />
+      }
     >
       {previous && <RebookNotice previous={previous} stylist={stylist} />}
       <ItemsSection
@@ -63,7 +66,7 @@ export function BookingForm({ stylist, serviceId, previous }: BookingFormProps):
           onChange={(patchTest) => updateDraft({ patchTest })}
         />
       )}
-      {quote.items.length > 0 && (
+      {hasItems && (
         <>
           <TimeSection form={form} isRebook={previous !== undefined} />
           <RowGroup variant="form" className="mt-1">

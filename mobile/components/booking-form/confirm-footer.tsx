@@ -74,7 +74,7 @@ export function ConfirmFooter({ form, stylist, onMissingPart }: ConfirmFooterPro
   const confirmButton = (
     <Button
       label={t('confirm')}
-      trailingLabel={quote.items.length > 0 ? formatMoney(quote.totalCents) : undefined}
+      trailingLabel={formatMoney(quote.totalCents)}
       variant="go"
       size="large"
       onPress={confirmBooking}

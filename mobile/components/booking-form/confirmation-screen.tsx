@@ -1,6 +1,7 @@
 import { hasStatus } from '@hearthcut/core/lifecycle';
 import { getFirstName } from '@hearthcut/core/names';
 import type { Booking } from '@hearthcut/core/schemas/bookings';
+import { formatDate, toWallClock } from '@hearthcut/core/time-format';
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,9 +28,10 @@ function openUpcomingBookings(): void {
 
 function ConfirmationBody({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation(['booking-form', 'bookings', 'common']);
-  const { formatTime, formatVisitTime } = useVisitTime();
+  const { formatTime, formatTimeRange } = useVisitTime();
   const { expiresAt, timeZone } = booking;
   const name = getFirstName(booking.stylist.name);
+  const day = formatDate(toWallClock(booking.startAt, timeZone).date, 'long');
   const footer = (
     <PinnedFooter>
       <Button label={t('common:actions.done')} size="large" onPress={openUpcomingBookings} />
@@ -56,7 +58,7 @@ function ConfirmationBody({ booking }: { booking: Booking }): ReactNode {
         />
         <Divider />
         <IconLine icon="calendar-blank-outline" isBold>
-          {formatVisitTime(booking)}
+          {`${day}, ${formatTimeRange(booking)}`}
         </IconLine>
         <VisitFacts booking={booking} />
       </Card>

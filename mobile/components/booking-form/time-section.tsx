@@ -45,6 +45,7 @@ export function TimeSection({ form, isRebook }: TimeSectionProps): ReactNode {
           selection={draft.slot}
           onChange={(slot) => updateDraft({ slot })}
           shortcuts={isRebook && renderWeekChips(slots)}
+          isCollapsible
         />
       )}
     </QueryState>

@@ -1,17 +1,15 @@
 import { addMilliseconds, MINUTE_MS } from '@hearthcut/core/durations';
 import type { Slots } from '@hearthcut/core/schemas/availability';
-import { formatDate, toWallClock } from '@hearthcut/core/time-format';
+import { formatDate } from '@hearthcut/core/time-format';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useVisitTime } from '../../hooks/use-visit-time';
 import { Banner } from '../common/banner';
-import { ChoiceTile } from '../common/choice-tile';
 import { SectionHeader } from '../common/section-header';
 import { Skeleton, SkeletonBlock } from '../common/skeleton';
 import { DayStrip } from './day-strip';
-
-const COLUMN_COUNT = 5;
+import { COLUMN_COUNT, TimeGrid } from './time-grid';
 
 export interface SlotSelection {
   /** The picker shows the first day with free times from this date on; null means from today. */
@@ -33,6 +31,7 @@ interface SlotPickerProps {
   onChange: (selection: SlotSelection) => void;
   /** Controls that jump to a day, shown above the strip. */
   shortcuts?: ReactNode;
+  isCollapsible?: boolean;
 }
 
 /** A strip of days over a grid of start times, on the stylist's wall clock. */
@@ -42,9 +41,9 @@ export function SlotPicker({
   selection,
   onChange,
   shortcuts,
+  isCollapsible,
 }: SlotPickerProps): ReactNode {
   const { t } = useTranslation('booking-parts');
-  const { fontScale } = useWindowDimensions();
   const { getToday, getZoneLabel, formatVisitTime } = useVisitTime();
 
   const freeDays = days.filter(({ starts }) => starts.length > 0);
@@ -68,7 +67,6 @@ export function SlotPicker({
         timeZone,
       })
     : getZoneLabel(day.starts[0] ?? day.date, timeZone);
-  const columnCount = Math.min(COLUMN_COUNT, Math.round(COLUMN_COUNT / fontScale));
 
   return (
     <View className="gap-2">
@@ -87,19 +85,14 @@ export function SlotPicker({
       <View className="pt-2">
         <SectionHeader size="small" title={t('slots.time')} detail={timeDetail ?? undefined} />
       </View>
-      <View role="radiogroup" aria-label={t('slots.time')} className="-m-1 flex-row flex-wrap">
-        {day.starts.map((start) => (
-          <View key={start} className="p-1" style={{ width: `${Math.floor(100 / columnCount)}%` }}>
-            <ChoiceTile
-              label={toWallClock(start, timeZone).time}
-              labelVariant="body"
-              tone="go"
-              isSelected={start === startAt}
-              onPress={() => onChange({ date: day.date, startAt: start })}
-            />
-          </View>
-        ))}
-      </View>
+      <TimeGrid
+        key={day.date}
+        starts={day.starts}
+        timeZone={timeZone}
+        selectedStart={startAt}
+        onSelect={(start) => onChange({ date: day.date, startAt: start })}
+        isCollapsible={isCollapsible}
+      />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { findAction } from '@hearthcut/core/booking-actions';
-import { ACTIVE_STATUSES, hasStatus } from '@hearthcut/core/lifecycle';
+import { ACTIVE_STATUSES, getFreeCancelDeadline, hasStatus } from '@hearthcut/core/lifecycle';
 import { getFirstName } from '@hearthcut/core/names';
 import type { Booking } from '@hearthcut/core/schemas/bookings';
 import { router } from 'expo-router';
@@ -36,6 +36,7 @@ import { VisitFacts } from './visit-facts';
 function PriceCard({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation('bookings');
   const { formatMoney } = useMoney(booking.currency);
+  const { formatDayAndTime } = useVisitTime();
   const { state } = getBookingAmount(booking);
   if (booking.receipt) {
     return (
@@ -55,6 +56,15 @@ function PriceCard({ booking }: { booking: Booking }): ReactNode {
         label={t('detail.payment')}
         value={t(state === 'total' ? 'detail.payLater' : `amount.${state}`)}
       />
+      {findAction(booking, 'cancel')?.feeCents === 0 && (
+        <ValueRow
+          label={t('detail.freeCancel')}
+          value={formatDayAndTime(
+            getFreeCancelDeadline(new Date(booking.startAt)),
+            booking.timeZone,
+          )}
+        />
+      )}
     </Card>
   );
 }

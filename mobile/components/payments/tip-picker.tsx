@@ -3,7 +3,7 @@ import { calculatePercentage, TIP_PERCENTS } from '@hearthcut/core/pricing';
 import type { Booking } from '@hearthcut/core/schemas/bookings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useMoney } from '../../hooks/use-money';
 import { ChoiceTile } from '../common/choice-tile';
 import { MoneyField } from '../common/money-field';
@@ -11,12 +11,15 @@ import { SectionHeader } from '../common/section-header';
 import { Text } from '../common/text';
 import type { Tip } from './use-tip';
 
-const TILE_LAYOUT = 'min-w-12 grow';
+/** Above this font scale, five tiles no longer fit in one row. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.2;
 
 export function TipPicker({ booking, tip }: { booking: Booking; tip: Tip }): ReactNode {
   const { t } = useTranslation('payments');
   const { formatShortMoney } = useMoney(booking.currency);
+  const { fontScale } = useWindowDimensions();
   const { subtotalCents } = booking;
+  const tileLayout = fontScale > MAX_SINGLE_ROW_FONT_SCALE ? 'grow basis-24' : 'flex-1';
   return (
     <View className="gap-3">
       <View>
@@ -41,7 +44,7 @@ export function TipPicker({ booking, tip }: { booking: Booking; tip: Tip }): Rea
             }
             isSelected={tip.choice === percent}
             onPress={() => tip.setChoice(percent)}
-            className={TILE_LAYOUT}
+            className={tileLayout}
           />
         ))}
         <ChoiceTile
@@ -49,7 +52,7 @@ export function TipPicker({ booking, tip }: { booking: Booking; tip: Tip }): Rea
           caption={t('tip.custom')}
           isSelected={tip.choice === 'custom'}
           onPress={() => tip.setChoice('custom')}
-          className={TILE_LAYOUT}
+          className={tileLayout}
         />
       </View>
       {tip.choice === 'custom' && (
