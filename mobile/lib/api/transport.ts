@@ -1,6 +1,12 @@
 import { SECOND_MS } from '@hearthcut/core/durations';
 import { SERVER_TIME_HEADER } from '@hearthcut/core/schemas/common';
-import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import {
+  AxiosError,
+  create,
+  isAxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 import { createObservable, type Observable } from '../observable';
 import { toApiError } from './api-error';
 
@@ -36,13 +42,17 @@ export function createTransport(apiUrl: string): Transport {
   }
 
   async function sendRequest<Reply>(config: AxiosRequestConfig): Promise<Reply> {
+    const deadlineMs = Date.now() + (config.timeout ?? REQUEST_TIMEOUT_MS);
     try {
       const response = await http.request<Reply>(config);
       recordResponse(response);
       return response.data;
     } catch (error) {
       if (isAxiosError(error) && error.response) recordResponse(error.response);
-      else if (toApiError(error).code === 'offline') isOffline.setValue(true);
+      if (toApiError(error).code !== 'offline') throw error;
+      // React Native on Android reports a timeout as a network error.
+      if (Date.now() >= deadlineMs) throw AxiosError.from(error, AxiosError.ETIMEDOUT);
+      isOffline.setValue(true);
       throw error;
     }
   }
