@@ -1,14 +1,14 @@
-import { bookingScopeSchema } from '@hearthcut/core/schemas/bookings';
+import { bookingScopeSchema, type Booking } from '@hearthcut/core/schemas/bookings';
 import type { InfiniteData } from '@reduxjs/toolkit/query';
 import { accountApi } from '../api/account-api';
 import { addressesApi } from '../api/addresses-api';
-import type { Cursor } from '../api/base-api';
+import { flattenPages, type Cursor } from '../api/base-api';
 import { bookingsApi } from '../api/bookings-api';
 import { businessApi } from '../api/business-api';
 import { stylistsApi } from '../api/stylists-api';
 import type { AppThunk, RootState } from '../store';
-import { redactSavedData } from './redaction';
-import type { SavedData } from './saved-data-slice';
+import { redactContactDetails, redactSavedData } from './redaction';
+import { contactDetailsChecked, type SavedData } from './saved-data-slice';
 
 function getVisibleSavedData({ savedData, session, connection }: RootState): SavedData {
   if (!session.user) return savedData;
@@ -79,5 +79,28 @@ export function fillBookingCacheEntry(bookingId: string): AppThunk {
     dispatch(
       bookingsApi.util.upsertQueryEntries([{ endpointName: 'getBooking', arg: bookingId, value }]),
     );
+  };
+}
+
+/** Contact details lapse with time alone, when no event or response replaces the cached copies. */
+export function removeLapsedContactDetails(): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const { user } = state.session;
+    if (!user || user.role === 'admin') return;
+    const nowMs = Date.now() + state.connection.clockOffsetMs;
+    const { selectCachedArgsForQuery, updateQueryData } = bookingsApi.util;
+    const redactBooking = (booking: Booking): void =>
+      redactContactDetails(booking, user.id, new Date(nowMs));
+
+    dispatch(contactDetailsChecked({ userId: user.id, nowMs }));
+    for (const bookingId of selectCachedArgsForQuery(state, 'getBooking')) {
+      dispatch(updateQueryData('getBooking', bookingId, redactBooking));
+    }
+    for (const scope of bookingScopeSchema.options) {
+      dispatch(
+        updateQueryData('listBookings', scope, (data) => flattenPages(data).forEach(redactBooking)),
+      );
+    }
   };
 }

@@ -1,24 +1,26 @@
 import { isContactShared } from '@hearthcut/core/booking-windows';
-import { getFirstName } from '@hearthcut/core/names';
 import type { Booking } from '@hearthcut/core/schemas/bookings';
+import { createNextState, type Draft } from '@reduxjs/toolkit';
 import type { SavedData } from './saved-data-slice';
 
-function redactBooking(booking: Booking, userId: string, now: Date): Booking {
-  const redacted = { ...booking, tracking: null };
-  if (isContactShared({ status: booking.status, endAt: new Date(booking.endAt) }, now)) {
-    return redacted;
-  }
+/** Removes from `booking` the contact details that the API would no longer send at `now`. */
+export function redactContactDetails(booking: Draft<Booking>, userId: string, now: Date): void {
+  if (isContactShared({ status: booking.status, endAt: new Date(booking.endAt) }, now)) return;
   if (userId === booking.clientId) {
-    return { ...redacted, stylist: { ...booking.stylist, phone: null } };
+    booking.stylist.phone = null;
+  } else {
+    booking.client.phone = null;
+    booking.client.photoUrl = null;
+    booking.addressSnapshot = null;
   }
-  // Without a phone number, the server has already reduced the name.
-  const { name, phone } = booking.client;
-  const client = { ...booking.client, name: phone ? getFirstName(name) : name, phone: null };
-  return { ...redacted, client, addressSnapshot: null };
 }
 
-/** Removes live positions, and the contact details that the API would no longer send at `now`. */
+/** Removes live positions and lapsed contact details. */
 export function redactSavedData(savedData: SavedData, userId: string, now: Date): SavedData {
-  const bookings = savedData.bookings.map((booking) => redactBooking(booking, userId, now));
-  return { ...savedData, bookings };
+  return createNextState(savedData, ({ bookings }) => {
+    for (const booking of bookings) {
+      booking.tracking = null;
+      redactContactDetails(booking, userId, now);
+    }
+  });
 }

@@ -13,6 +13,7 @@ import { bookingsApi } from '../api/bookings-api';
 import { businessApi } from '../api/business-api';
 import { stylistsApi, type BrowseFilters } from '../api/stylists-api';
 import { signedOut } from '../session-slice';
+import { redactContactDetails } from './redaction';
 
 // These bounds keep the stored value well under Android's 2 MB limit for one AsyncStorage row.
 const MAX_BROWSE_RESULTS = 6;
@@ -64,6 +65,10 @@ export const savedDataSlice = createSlice({
   initialState,
   reducers: {
     savedDataRestored: (_state, { payload }: PayloadAction<SavedData>) => payload,
+    contactDetailsChecked(state, { payload }: PayloadAction<{ userId: string; nowMs: number }>) {
+      const now = new Date(payload.nowMs);
+      state.bookings.forEach((booking) => redactContactDetails(booking, payload.userId, now));
+    },
   },
   extraReducers: (builder) =>
     builder
@@ -105,4 +110,4 @@ export const savedDataSlice = createSlice({
       ),
 });
 
-export const { savedDataRestored } = savedDataSlice.actions;
+export const { savedDataRestored, contactDetailsChecked } = savedDataSlice.actions;

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@hearthcut/core/durations';
 import type { Role } from '@hearthcut/core/schemas/accounts';
 import type { BookingScope } from '@hearthcut/core/schemas/bookings';
 import { isAnyOf, isRejectedWithValue, type UnknownAction } from '@reduxjs/toolkit';
@@ -5,10 +6,16 @@ import { toApiError } from '../../lib/api/api-error';
 import type { Unsubscribe } from '../../lib/device/ports';
 import { accountApi } from '../api/account-api';
 import { bookingsApi } from '../api/bookings-api';
-import { fillBookingCacheEntry, fillMissingCacheEntries } from '../offline/cache-entries';
+import {
+  fillBookingCacheEntry,
+  fillMissingCacheEntries,
+  removeLapsedContactDetails,
+} from '../offline/cache-entries';
 import { writeSnapshot } from '../offline/snapshot-storage';
 import { signedIn, signedOut } from '../session-slice';
 import type { AppThunk } from '../store';
+
+const REDACTION_INTERVAL_MS = MINUTE_MS;
 
 /** The lists kept current from sign-in on, so that they are saved even if no screen shows them. */
 const PREFETCHED_SCOPES: Record<Role, BookingScope[]> = {
@@ -64,7 +71,13 @@ export function syncOfflineCache(): AppThunk<Unsubscribe> {
       },
     });
 
+    const redactionTimer = setInterval(
+      () => dispatch(removeLapsedContactDetails()),
+      REDACTION_INTERVAL_MS,
+    );
+
     return () => {
+      clearInterval(redactionTimer);
       stopPrefetching({ cancelActive: true });
       stopPersisting();
       stopServing();
