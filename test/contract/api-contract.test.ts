@@ -348,9 +348,12 @@ describe.each(API_TESTS)('the $name API', ({ test }) => {
 
   test('the screens’ other reads match their schemas', async ({ admin, client, stylist }) => {
     const users = { admin, client, stylist };
-    await requestBooking(client, stylist);
+    const booking = await requestBooking(client, stylist);
     for (const [role, pathPattern, schema] of SECONDARY_READS) {
-      const path = pathPattern.replace(':clientId', client.id).replace(':stylistId', stylist.id);
+      const path = pathPattern
+        .replace(':bookingId', booking.id)
+        .replace(':clientId', client.id)
+        .replace(':stylistId', stylist.id);
       await parseReply(schema, users[role].get(path));
     }
   });

@@ -9,6 +9,7 @@ import type { Booking } from '@hearthcut/core/schemas/bookings';
 import type { Message } from '@hearthcut/core/schemas/messages';
 import type { Device } from '@hearthcut/core/schemas/notifications';
 import type { PaymentMethod, PayResult } from '@hearthcut/core/schemas/payments';
+import type { Photo } from '@hearthcut/core/schemas/photos';
 import type { Review } from '@hearthcut/core/schemas/reviews';
 import type { Service } from '@hearthcut/core/schemas/services';
 import type { ServerEventPayloads } from '@hearthcut/core/schemas/socket-events';
@@ -33,6 +34,7 @@ export interface User {
   settings: Omit<StylistSettings, 'missingSteps'>;
   services: Service[];
   availability: Availability;
+  portfolio: Photo[];
 }
 
 export interface Session {
@@ -96,6 +98,7 @@ export function addUser(state: State, phone: string): User {
     addresses: [],
     cards: [],
     services: [],
+    portfolio: [],
     availability: { rules: [], blackouts: [], timeOff: [] },
     settings: {
       status: 'unsubmitted',

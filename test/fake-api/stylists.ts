@@ -49,6 +49,11 @@ export function assertSlotFree(state: State, booking: BookingRecord, startAt: Da
   }
 }
 
+export function sumEarnings(state: State, stylist: User) {
+  const jobs = state.bookings.filter((booking) => booking.stylist === stylist);
+  return jobs.reduce((sum, job) => sum + job.earnedCents, 0);
+}
+
 export function listReviews(state: State, stylistId: string) {
   return state.reviews.filter((review) => review.stylistId === stylistId);
 }

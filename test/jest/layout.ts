@@ -10,5 +10,5 @@ export function fireLayout(element: Parameters<typeof fireEvent>[0]) {
 
 /** LegendList renders no rows until it knows its size. Call this once the list has mounted. */
 export function layOutLists() {
-  screen.UNSAFE_getAllByType(ScrollView).forEach(fireLayout);
+  screen.UNSAFE_queryAllByType(ScrollView).forEach(fireLayout);
 }

@@ -6,16 +6,25 @@ import {
   codeVerificationSchema,
   refreshInputSchema,
   type Account,
+  type DeletionPreview,
 } from '@hearthcut/core/schemas/accounts';
 import { deviceSchema } from '@hearthcut/core/schemas/notifications';
 import { randomInt } from 'node:crypto';
 import { ALL_ROLES, defineRoute, type RouteContext } from '../route';
 import { issueTokens, startSession } from '../sessions';
-import { addUser, CURRENCY, listOwnBookings } from '../state';
+import { addUser, CURRENCY, listOwnBookings, type State, type User } from '../state';
+import { sumEarnings } from '../stylists';
 
 function findSession({ state, body }: RouteContext) {
   const { refreshToken } = refreshInputSchema.parse(body);
   return state.sessions.find((session) => session.refreshToken === refreshToken);
+}
+
+function countBlockingBookings(state: State, user: User) {
+  return listOwnBookings(state, user).filter(
+    (booking) =>
+      hasStatus(booking, ACTIVE_STATUSES) || (booking.client === user && booking.dueCents > 0),
+  ).length;
 }
 
 export const accountRoutes = [
@@ -53,12 +62,14 @@ export const accountRoutes = [
     return { id, role, name, phone, photoId: null, photoUrl: null, currency: CURRENCY };
   }),
 
+  defineRoute('GET /me/deletion-preview', 'signed_in', ({ state, user }): DeletionPreview => ({
+    blockingBookingCount: countBlockingBookings(state, user),
+    owedCents: sumEarnings(state, user),
+  })),
+
   defineRoute('DELETE /me', 'signed_in', ({ state, user }) => {
-    const isBlocked = listOwnBookings(state, user).some(
-      (booking) =>
-        hasStatus(booking, ACTIVE_STATUSES) || (booking.client === user && booking.dueCents > 0),
-    );
-    if (isBlocked) throw new DomainError('account_has_active_bookings');
+    if (countBlockingBookings(state, user) > 0)
+      throw new DomainError('account_has_active_bookings');
     state.users = state.users.filter((other) => other !== user);
     state.sessions = state.sessions.filter((session) => session.user !== user);
   }),

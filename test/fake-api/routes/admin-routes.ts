@@ -3,14 +3,16 @@ import { calculateStylistRefundShare } from '@hearthcut/core/pricing';
 import {
   refundInputSchema,
   stylistDecisionSchema,
+  type AdminBooking,
   type AdminStylist,
+  type Balance,
   type QueueCounts,
 } from '@hearthcut/core/schemas/admin';
 import { randomUUID } from 'node:crypto';
 import { presentBooking, publishBookingChange } from '../bookings';
 import { defineRoute, toPage } from '../route';
-import { getById, type State, type User } from '../state';
-import { presentStylistSummary } from '../stylists';
+import { getById, type BookingRecord, type State, type User } from '../state';
+import { presentStylistSummary, sumEarnings } from '../stylists';
 
 function presentAdminStylist(state: State, stylist: User): AdminStylist {
   const { status, rejectReason, licence } = stylist.settings;
@@ -34,7 +36,17 @@ function listPendingStylists(state: State) {
   return listStylists(state).filter(({ status }) => status === 'pending');
 }
 
+function calculateRefundableCents({ receipt }: BookingRecord) {
+  return (
+    receipt?.refunds.reduce((sum, refund) => sum - refund.amountCents, receipt.amountCents) ?? 0
+  );
+}
+
 export const adminRoutes = [
+  defineRoute('GET /admin/stylists/:id', ['admin'], ({ state, id }) =>
+    presentAdminStylist(state, getById(state.users, id)),
+  ),
+
   defineRoute('GET /admin/stylists', ['admin'], ({ state }) => toPage(listStylists(state))),
 
   defineRoute('GET /admin/licences', ['admin'], ({ state }) => toPage(listPendingStylists(state))),
@@ -51,17 +63,47 @@ export const adminRoutes = [
     return presentAdminStylist(state, stylist);
   }),
 
+  defineRoute('GET /admin/balances/:id', ['admin'], ({ state, id }): Balance => {
+    const stylist = getById(state.users, id);
+    const earnedCents = sumEarnings(state, stylist);
+    return {
+      stylistId: id,
+      name: stylist.name,
+      photoUrl: null,
+      earnedCents,
+      paidOutCents: 0,
+      owedCents: earnedCents,
+      lastPayoutAt: null,
+    };
+  }),
+
+  defineRoute('GET /admin/bookings/:id', ['admin'], (context): AdminBooking => {
+    const booking = getById(context.state.bookings, context.id);
+    return {
+      booking: presentBooking(booking, context),
+      timeline: [],
+      payments: [],
+      refunds: booking.receipt?.refunds ?? [],
+      refundableCents: calculateRefundableCents(booking),
+    };
+  }),
+
   defineRoute('POST /admin/bookings/:id/refunds', ['admin'], (context) => {
     const { state, id, body, now } = context;
     const { amountCents, reason } = refundInputSchema.parse(body);
     const booking = getById(state.bookings, id);
-    const { amountCents: chargedCents = 0, refunds = [] } = booking.receipt ?? {};
-    const remainderCents = refunds.reduce((sum, refund) => sum - refund.amountCents, chargedCents);
+    const remainderCents = calculateRefundableCents(booking);
     if (amountCents > remainderCents)
       throw createFieldError('amountCents', 'refund_exceeds_charge');
 
     const createdAt = now.toISOString();
-    refunds.push({ id: randomUUID(), amountCents, reason, status: 'settled', createdAt });
+    booking.receipt?.refunds.push({
+      id: randomUUID(),
+      amountCents,
+      reason,
+      status: 'settled',
+      createdAt,
+    });
     booking.paymentState = amountCents === remainderCents ? 'refunded' : 'partially_refunded';
     booking.earnedCents -= calculateStylistRefundShare(amountCents, {
       amountCents: remainderCents,

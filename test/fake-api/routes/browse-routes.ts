@@ -4,6 +4,7 @@ import { addressInputSchema, geocodeQuerySchema } from '@hearthcut/core/schemas/
 import { slotsQuerySchema, type Slots } from '@hearthcut/core/schemas/availability';
 import {
   browseQuerySchema,
+  CARD_PHOTO_COUNT,
   CARD_SERVICE_COUNT,
   type BrowsePage,
   type BrowseQuery,
@@ -16,10 +17,12 @@ import {
   getBookingWindow,
   getSlotState,
   listSlotDays,
+  type Calendar,
 } from '@hearthcut/core/slots';
 import { randomUUID } from 'node:crypto';
 import { HOME_ADDRESS } from '../../support/defaults';
-import { ALL_ROLES, defineRoute, toPage, type RouteContext } from '../route';
+import { getOwnBooking } from '../bookings';
+import { ALL_ROLES, defineRoute, PARTIES, toPage, type RouteContext } from '../route';
 import { getById, type State, type User } from '../state';
 import {
   getBase,
@@ -42,6 +45,14 @@ const SORT_KEYS: Record<BrowseSort, (card: StylistCard) => number> = {
 
 function toInstant(epochMinute: number) {
   return fromEpochMinute(epochMinute).toISOString();
+}
+
+function presentSlots(calendar: Calendar, durationMin: number, now: Date): Slots {
+  const days = listSlotDays(calendar, durationMin, now);
+  return {
+    timeZone: calendar.timeZone,
+    days: days.map(({ date, starts }) => ({ date, starts: starts.map(toInstant) })),
+  };
 }
 
 function presentPublicStylist(state: State, stylist: User) {
@@ -80,7 +91,7 @@ function presentCard(
     distanceKm: roundDistanceKm(calculateDistanceKm(publicStylist, filters)),
     lowestPriceCents: Math.min(...services.map((service) => service.priceCents)),
     nextFreeAt: firstStart === null ? null : toInstant(firstStart),
-    thumbnailUrls: [],
+    thumbnailUrls: stylist.portfolio.slice(0, CARD_PHOTO_COUNT).map((photo) => photo.thumbnailUrl),
     services: services
       .slice(0, CARD_SERVICE_COUNT)
       .map(({ id, name, priceCents }) => ({ id, name, priceCents })),
@@ -128,7 +139,7 @@ export const browseRoutes = [
       starCounts: [1, 2, 3, 4, 5].map(
         (stars) => reviews.filter(({ rating }) => rating === stars).length,
       ),
-      portfolio: [],
+      portfolio: stylist.portfolio,
       services: stylist.services,
     };
   }),
@@ -141,10 +152,11 @@ export const browseRoutes = [
     const stylist = getById(state.users.filter(isBookable), id);
     const { serviceIds } = slotsQuerySchema.parse(query);
     const durationMin = sumDurations(serviceIds.map((serviceId) => getService(stylist, serviceId)));
-    const days = listSlotDays(getCalendar(state, stylist), durationMin, now);
-    return {
-      timeZone: stylist.settings.timeZone,
-      days: days.map(({ date, starts }) => ({ date, starts: starts.map(toInstant) })),
-    };
+    return presentSlots(getCalendar(state, stylist), durationMin, now);
+  }),
+
+  defineRoute('GET /bookings/:id/slots', PARTIES, (context) => {
+    const { id, stylist, items } = getOwnBooking(context);
+    return presentSlots(getCalendar(context.state, stylist, id), sumDurations(items), context.now);
   }),
 ];

@@ -15,7 +15,7 @@ import { randomUUID } from 'node:crypto';
 import { calculateJobEarnings } from '../bookings';
 import { defineRoute, toPage } from '../route';
 import { getById, listOwnBookings, type User } from '../state';
-import { listMissingSteps } from '../stylists';
+import { listMissingSteps, sumEarnings } from '../stylists';
 
 function presentPhoto(id: string): Photo {
   return { id, url: `/photos/${id}`, thumbnailUrl: `/photos/${id}/thumbnail` };
@@ -27,10 +27,13 @@ function presentSettings(stylist: User): StylistSettings {
 
 export const businessRoutes = [
   // The file is discarded.
-  defineRoute('POST /photos', 'signed_in', ({ query }) => {
-    photoUploadQuerySchema.parse(query);
-    return presentPhoto(randomUUID());
+  defineRoute('POST /photos', 'signed_in', ({ user, query }) => {
+    const photo = presentPhoto(randomUUID());
+    if (photoUploadQuerySchema.parse(query).kind === 'portfolio') user.portfolio.push(photo);
+    return photo;
   }),
+
+  defineRoute('GET /me/portfolio', ['stylist'], ({ user }) => toPage(user.portfolio)),
 
   defineRoute('PUT /me/licence', ['stylist'], ({ user, body, now }) => {
     const { number, region, photoId } = licenceInputSchema.parse(body);
@@ -76,10 +79,9 @@ export const businessRoutes = [
   }),
 
   defineRoute('GET /me/earnings', ['stylist'], ({ state, user }): EarningsSummary => {
-    const jobs = listOwnBookings(state, user);
-    const unpaidJobs = jobs.filter((job) => job.dueCents > 0);
+    const unpaidJobs = listOwnBookings(state, user).filter((job) => job.dueCents > 0);
     return {
-      earnedCents: jobs.reduce((sum, job) => sum + job.earnedCents, 0),
+      earnedCents: sumEarnings(state, user),
       awaitingCents: unpaidJobs.reduce((sum, job) => sum + calculateJobEarnings(job, 0), 0),
       paidOutCents: 0,
       lastPayoutAt: null,

@@ -12,8 +12,11 @@ export const constantRoutes = [
   defineRoute('GET /me/favourites', ['client'], listNothing),
   defineRoute('GET /me/family-names', ['client'], listNothing),
   defineRoute('GET /me/clashes', ['stylist'], listNothing),
-  defineRoute('GET /me/portfolio', ['stylist'], listNothing),
+  defineRoute('GET /me/clients', ['stylist'], listNothing),
+  defineRoute('GET /me/earnings/awaiting', ['stylist'], listNothing),
   defineRoute('GET /me/payouts', ['stylist'], listNothing),
   defineRoute('GET /admin/disputes', ['admin'], listNothing),
+  defineRoute('GET /admin/log', ['admin'], listNothing),
+  defineRoute('GET /admin/stylists/:id/payouts', ['admin'], listNothing),
   defineRoute('GET /admin/balances', ['admin'], listNothing),
 ];
