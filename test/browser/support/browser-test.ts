@@ -1,5 +1,4 @@
 import type { Point } from '@hearthcut/core/geo';
-import type { TokenPair } from '@hearthcut/core/schemas/accounts';
 import { test as baseTest, expect, type Page } from '@playwright/test';
 import { startTestApi, type TestApi } from '../../support/test-api';
 import {
@@ -12,11 +11,8 @@ import {
   type TestUser,
 } from '../../support/users';
 import { startApiProxy, type NetworkMode } from './api-proxy';
+import { prepareAppPage } from './app-page';
 import { collectPageErrors } from './page-errors';
-
-// The keys used by dev/browser/token-store.ts and mobile/store/offline/snapshot-storage.ts.
-const TOKENS_KEY = 'hearthcut/tokens';
-const INSTALL_MARKER_KEY = 'hearthcut/installed';
 
 interface AppOptions {
   /** The device's zone. Defaults to Europe/London. */
@@ -38,14 +34,6 @@ interface Fixtures {
   stylist: TestStylist;
   /** Opens the app on a device of its own, signed in as `user` or signed out. */
   openApp(user?: { phone: string } | null, path?: string, options?: AppOptions): Promise<AppPage>;
-}
-
-/** Runs in the page on every load, but seeds only the first, so that a sign-out survives a reload. */
-function seedStorage([markerKey, tokensKey, tokens]: readonly [string, string, TokenPair?]) {
-  if (sessionStorage.getItem('isSeeded')) return;
-  sessionStorage.setItem('isSeeded', 'true');
-  sessionStorage.setItem(tokensKey, JSON.stringify(tokens));
-  localStorage.setItem(markerKey, 'true');
 }
 
 /** Each test has its own API and database, and fails on any console error or uncaught exception. */
@@ -75,15 +63,9 @@ export const test = baseTest.extend<Fixtures>({
 
       const page = await context.newPage();
       collectPageErrors(page, proxy.url, pageErrors);
-      await page.addInitScript(
-        (hearthcutDevSettings) => Object.assign(globalThis, { hearthcutDevSettings }),
-        { apiUrl: proxy.url, hasPanel },
-      );
-      if (user) {
-        // Refresh tokens rotate, so the page cannot share the test's own sign-in.
-        const { tokens } = await signIn(api, user.phone);
-        await page.addInitScript(seedStorage, [INSTALL_MARKER_KEY, TOKENS_KEY, tokens] as const);
-      }
+      // Refresh tokens rotate, so the page cannot share the test's own sign-in.
+      const session = user && (await signIn(api, user.phone));
+      await prepareAppPage(page, { apiUrl: proxy.url, hasPanel }, session?.tokens);
       await page.goto(path);
       return Object.assign(page, { setNetworkMode: proxy.setMode });
     });

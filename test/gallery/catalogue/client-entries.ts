@@ -1,0 +1,68 @@
+import {
+  chooseOption,
+  defineEntries,
+  fillField,
+  LIST_STATES,
+  pressButton,
+  QUERY_STATES,
+} from './entry';
+
+export const CLIENT_ENTRIES = defineEntries('client', 'client', {
+  home: { path: '/home', text: 'Verified', states: QUERY_STATES },
+  'home-compact': { path: '/home', steps: [pressButton('Show compact cards')], text: 'Amara' },
+  'home-map': { path: '/home', steps: [pressButton('Map')], text: 'List' },
+  'home-map-pin': {
+    path: '/home',
+    steps: [pressButton('Map'), pressButton('Marcus Bell')],
+    text: 'Based in this area',
+  },
+  'home-filters': {
+    path: '/home',
+    steps: [pressButton('Filters'), chooseOption('Tomorrow')],
+    text: 'Start time',
+  },
+  'home-address': {
+    path: '/home',
+    steps: [pressButton(/Change address/)],
+    text: 'Current location',
+  },
+  'home-no-match': {
+    path: '/home',
+    steps: [fillField('Search stylists', 'Zebedee')],
+    text: 'Nothing matches',
+  },
+  'home-uncovered': { user: 'uncoveredClient', path: '/home', text: 'No stylists cover' },
+  'home-no-address': { user: 'newClient', path: '/home', text: 'Location is off' },
+  stylist: { path: '/stylist/:stylist', text: 'Licence verified', states: QUERY_STATES },
+  'stylist-unavailable': { path: '/stylist/:suspendedStylist', text: 'Unavailable' },
+  'stylist-portfolio': {
+    path: '/stylist/:stylist/portfolio',
+    text: 'Portfolio',
+    states: QUERY_STATES,
+  },
+  'stylist-reviews': { path: '/stylist/:stylist/reviews', text: '23 reviews', states: LIST_STATES },
+  favourites: { path: '/favourites', text: 'Rebook', states: LIST_STATES },
+  messages: { path: '/messages', text: 'Just setting off', states: LIST_STATES },
+  chat: { path: '/booking/:onTheWay/chat', text: 'Just setting off', states: LIST_STATES },
+  'chat-closed': { path: '/booking/:reviewed/chat', text: 'has closed' },
+  inbox: { path: '/inbox', text: 'on the way', states: LIST_STATES },
+  account: { path: '/account', text: 'Sophie Hartley' },
+  'sign-out': { path: '/account', steps: [pressButton('Sign out')], text: 'Sign out?' },
+  addresses: { path: '/client/addresses', text: 'Alder Mews', states: LIST_STATES },
+  'address-new': { path: '/client/address', text: 'Find on map' },
+  'address-edit': {
+    path: '/client/address?id=:address',
+    text: 'Delete address',
+    states: QUERY_STATES,
+  },
+  cards: { user: 'manchesterClient', path: '/client/cards', text: '4242', states: LIST_STATES },
+  'card-options': {
+    user: 'manchesterClient',
+    path: '/client/cards',
+    steps: [pressButton(/0002/)],
+    text: 'Make default',
+  },
+  'edit-account': { path: '/settings/edit', text: 'Save changes' },
+  privacy: { path: '/settings/privacy', text: 'What we collect' },
+  'delete-account': { path: '/settings/delete', text: 'What’s deleted', states: QUERY_STATES },
+});
