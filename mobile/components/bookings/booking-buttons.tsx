@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../common/button';
 
-interface BookingButtonProps extends Pick<ButtonProps, 'size' | 'variant'> {
+interface RebookButtonProps extends Pick<ButtonProps, 'size' | 'variant'> {
   booking: Booking;
 }
 
 /** Opens the Pay screen. It charges nothing itself. */
-export function PayButton({ booking, ...buttonProps }: BookingButtonProps): ReactNode {
+export function PayButton({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation('bookings');
   return (
     <Button
@@ -18,12 +18,11 @@ export function PayButton({ booking, ...buttonProps }: BookingButtonProps): Reac
       variant="go"
       onPress={() => router.push(`/client/pay/${booking.id}`)}
       requiresNetwork
-      {...buttonProps}
     />
   );
 }
 
-export function RebookButton({ booking, ...buttonProps }: BookingButtonProps): ReactNode {
+export function RebookButton({ booking, ...buttonProps }: RebookButtonProps): ReactNode {
   const { t } = useTranslation('bookings');
   return (
     <Button

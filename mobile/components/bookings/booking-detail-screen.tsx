@@ -28,6 +28,7 @@ import { ReceiptLines } from '../payments/receipt-lines';
 import { DisputeList } from '../safety/dispute-list';
 import { SafetyButton } from '../safety/safety-button';
 import { getBookingAmount } from './booking-amount';
+import { PayButton } from './booking-buttons';
 import { PastBookingFooter } from './past-booking-footer';
 import { ProblemActions } from './problem-actions';
 import { StatusNotice } from './status-notice';
@@ -108,13 +109,19 @@ function BookingDetail({
 }): ReactNode {
   const { formatVisitTime } = useVisitTime();
   const isActive = hasStatus(booking, ACTIVE_STATUSES);
+  const isPayable = findAction(booking, 'pay') !== undefined;
   return (
-    <ScreenBody onRefresh={onRefresh} footer={!isActive && <PastBookingFooter booking={booking} />}>
+    <ScreenBody
+      onRefresh={onRefresh}
+      footer={!isActive && !isPayable && <PastBookingFooter booking={booking} />}
+    >
       <StatusNotice booking={booking} />
       <MoveSection booking={booking} />
       <BookingCardFrame
         status={<StatusLabel status={booking.status} />}
         time={formatVisitTime(booking)}
+        // Not pinned: the second half of a double tap would land on the button that charges.
+        actions={isPayable && <PayButton booking={booking} />}
       >
         <PartyRow
           party={booking.stylist}

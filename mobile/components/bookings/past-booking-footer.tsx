@@ -7,19 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../common/button';
 import { ButtonRow } from '../common/button-row';
 import { PinnedFooter } from '../common/pinned-footer';
-import { PayButton, RebookButton } from './booking-buttons';
+import { RebookButton } from './booking-buttons';
 
-/** Pay while money is due; after that, Review while it is open, and Rebook. */
+/** Review while it is open, and Rebook. */
 export function PastBookingFooter({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation('bookings');
-  if (findAction(booking, 'pay')) {
-    return (
-      <PinnedFooter>
-        <PayButton booking={booking} size="large" />
-      </PinnedFooter>
-    );
-  }
-
   const review = findAction(booking, 'review');
 
   function describeReview(): string | undefined {
@@ -39,7 +31,6 @@ export function PastBookingFooter({ booking }: { booking: Booking }): ReactNode 
             size="large"
             onPress={() => router.push(`/client/review/${booking.id}`)}
             requiresNetwork
-            className="grow"
           />
         )}
         <RebookButton booking={booking} size="large" variant={review ? 'outline' : 'accent'} />
