@@ -3,23 +3,29 @@ import type { Account, AccountSetup } from '@hearthcut/core/schemas/accounts';
 import type { NotNull, Selectable } from 'kysely';
 import type { AppContext } from '../context';
 import type { Tables } from '../database/connection';
+import { prepareQuery, type Placeholders } from '../database/prepared-query';
 import { createNotFoundError } from '../database/rows';
 import { runInTransaction, type UnitOfWork } from '../database/unit-of-work';
 import { getAvatarUrl } from '../photos/photo-urls';
 
 export type UserRow = Selectable<Tables['users']>;
 
-/** Serialises one user's writes, so that limits hold and nothing is added to a deleted account. */
-export async function lockUser(work: UnitOfWork, userId: string): Promise<UserRow> {
-  const user = await work.db
+const userLockQuery = prepareQuery((db, { userId }: Placeholders<{ userId: string }>) =>
+  db
     .selectFrom('users')
     .selectAll()
     .where('id', '=', userId)
     .where('deletedAt', 'is', null)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  if (!user) throw new DomainError('unauthenticated');
-  return user;
+    .forNoKeyUpdate(),
+);
+
+/** Serialises one user's writes, so that limits hold and nothing is added to a deleted account. */
+export function lockUser({ db }: UnitOfWork, userId: string): Promise<UserRow> {
+  return userLockQuery.executeTakeFirstOrThrow(
+    db,
+    { userId },
+    () => new DomainError('unauthenticated'),
+  );
 }
 
 export async function getAccount(context: AppContext, userId: string): Promise<Account> {

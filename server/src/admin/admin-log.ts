@@ -2,7 +2,7 @@ import type { AdminLogEntry } from '@hearthcut/core/schemas/admin';
 import type { Page } from '@hearthcut/core/schemas/common';
 import type { Insertable } from 'kysely';
 import type { Database, Tables } from '../database/connection';
-import { fetchNewestPage } from '../database/pagination';
+import { prepareNewestFirstQuery } from '../database/pagination';
 import { withIsoCreatedAt } from '../database/rows';
 import type { QueryScope } from '../database/unit-of-work';
 
@@ -16,17 +16,22 @@ export async function logAdminAction(
     .execute();
 }
 
+const adminLogQuery = prepareNewestFirstQuery(
+  (db: Database) =>
+    db
+      .selectFrom('adminActions')
+      .leftJoin('users as admin', 'admin.id', 'adminId')
+      .leftJoin('users as subject', 'subject.id', 'subjectId')
+      .leftJoin('bookings', 'bookings.id', 'bookingId')
+      .selectAll('adminActions')
+      .select(['adminActions.id as sequenceNumber', 'ref as bookingRef'])
+      .select(['admin.name as adminName', 'subject.name as subjectName']),
+  'adminActions.id',
+);
+
 export function listAdminLog(
   db: Database,
   cursor: string | undefined,
 ): Promise<Page<AdminLogEntry>> {
-  const query = db
-    .selectFrom('adminActions')
-    .leftJoin('users as admin', 'admin.id', 'adminId')
-    .leftJoin('users as subject', 'subject.id', 'subjectId')
-    .leftJoin('bookings', 'bookings.id', 'bookingId')
-    .selectAll('adminActions')
-    .select(['adminActions.id as sequenceNumber', 'ref as bookingRef'])
-    .select(['admin.name as adminName', 'subject.name as subjectName']);
-  return fetchNewestPage(query, 'adminActions.id', cursor, withIsoCreatedAt);
+  return adminLogQuery.fetchPage(db, { cursor }, withIsoCreatedAt);
 }

@@ -1,10 +1,16 @@
+import { memoize } from '@hearthcut/core/memoize';
 import { normalizePhone } from '@hearthcut/core/phone';
 import type { AdminStylist, AdminStylistQuery } from '@hearthcut/core/schemas/admin';
 import type { Page } from '@hearthcut/core/schemas/common';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { PartyRow } from '../bookings/parties';
 import type { Database, Tables } from '../database/connection';
-import { fetchNewestPage, fetchPage, instantKeySchema } from '../database/pagination';
+import {
+  instantKeySchema,
+  prepareNewestFirstQuery,
+  preparePagedQuery,
+} from '../database/pagination';
+import { prepareQuery, type Placeholders } from '../database/prepared-query';
 import { createNotFoundError, toContainsPattern } from '../database/rows';
 import { getAvatarUrl } from '../photos/photo-urls';
 import { getLicence, type StylistRow } from '../stylists/stylist-rows';
@@ -33,42 +39,73 @@ function toAdminStylist(row: DirectoryRow): AdminStylist {
   return { ...row, id: row.userId, photoUrl: getAvatarUrl(row.photoId), licence: getLicence(row) };
 }
 
-function matchesSearch(search: string): RawBuilder<boolean> {
+interface DirectoryFilters {
+  status?: string;
+  search: string;
+  namePattern: string;
+  phone: string | null;
+}
+
+function matchesSearch({
+  search,
+  namePattern,
+  phone,
+}: Placeholders<DirectoryFilters>): RawBuilder<boolean> {
   return sql<boolean>`user_id in (
-    select id from users where chosen_role = 'stylist' and name ilike ${toContainsPattern(search)}
-    union all select id from users where phone = ${normalizePhone(search)}
+    select id from users where chosen_role = 'stylist' and name ilike ${namePattern}
+    union all select id from users where phone = ${phone}
     union all select user_id from stylist_profiles where licence_key = to_licence_key(${search})
   )`;
 }
 
+const stylistQuery = prepareQuery((db, { stylistId }: Placeholders<{ stylistId: string }>) =>
+  selectStylists(db).where('userId', '=', stylistId),
+);
+
+const getDirectoryQuery = memoize((hasStatus: boolean) =>
+  memoize((hasSearch: boolean) =>
+    prepareNewestFirstQuery(
+      (db: Database, filters: Placeholders<DirectoryFilters>) =>
+        selectStylists(db)
+          .$if(hasStatus, (query) => query.where(sql<boolean>`status = ${filters.status}`))
+          .$if(hasSearch, (query) => query.where(matchesSearch(filters))),
+      'sequenceNumber',
+    ),
+  ),
+);
+
+const pendingLicencesQuery = preparePagedQuery(
+  (db: Database) => selectStylists(db).where('status', '=', sql.lit('pending')),
+  {
+    columns: ['licenceSubmittedAt', 'userId'],
+    direction: 'asc',
+    keySchema: instantKeySchema,
+    getKey: (row) => [row.licenceSubmittedAt, row.userId],
+  },
+);
+
 export async function getAdminStylist(db: Database, stylistId: string): Promise<AdminStylist> {
   return toAdminStylist(
-    await selectStylists(db)
-      .where('userId', '=', stylistId)
-      .executeTakeFirstOrThrow(createNotFoundError),
+    await stylistQuery.executeTakeFirstOrThrow(db, { stylistId }, createNotFoundError),
   );
 }
 
 export function searchStylists(
   db: Database,
-  { search, status, cursor }: AdminStylistQuery,
+  { search = '', status, cursor }: AdminStylistQuery,
 ): Promise<Page<AdminStylist>> {
-  let query = selectStylists(db);
-  if (status) query = query.where('status', '=', status);
-  if (search) query = query.where(matchesSearch(search));
-  return fetchNewestPage(query, 'sequenceNumber', cursor, toAdminStylist);
+  const query = getDirectoryQuery(status !== undefined)(search !== '');
+  const namePattern = toContainsPattern(search);
+  return query.fetchPage(
+    db,
+    { status, search, namePattern, phone: normalizePhone(search), cursor },
+    toAdminStylist,
+  );
 }
 
 export function listPendingLicences(
   db: Database,
   cursor: string | undefined,
 ): Promise<Page<AdminStylist>> {
-  return fetchPage(selectStylists(db).where('status', '=', sql.lit('pending')), {
-    cursor,
-    columns: ['licenceSubmittedAt', 'userId'],
-    direction: 'asc',
-    keySchema: instantKeySchema,
-    getKey: (row) => [row.licenceSubmittedAt, row.userId],
-    toItem: toAdminStylist,
-  });
+  return pendingLicencesQuery.fetchPage(db, { cursor }, toAdminStylist);
 }

@@ -1,15 +1,15 @@
 import type { Point } from '@hearthcut/core/geo';
 import type { Dispute } from '@hearthcut/core/schemas/disputes';
 import type { PaymentStatus, Refund } from '@hearthcut/core/schemas/payments';
-import { expressionBuilder } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
-import type { Viewer } from '../accounts/viewer';
 import type { Database, Tables } from '../database/connection';
 import {
   isBookingVisibleTo,
   selectBookings,
   type BookingQuery,
   type BookingRow,
+  type ViewerOperand,
 } from './booking-rows';
 
 /** A booking with everything that its reply needs. Nested timestamps are not yet in UTC. */
@@ -34,17 +34,14 @@ export interface BookingDetails extends BookingRow {
 
 const eb = expressionBuilder<Tables, 'bookings'>();
 
+// A condition on the booking's own columns spares a lookup that could find nothing.
 const detailColumns = [
-  jsonObjectFrom(
-    eb
-      .selectFrom('payments')
-      .select(['attempt', 'payments.status', 'amountCents', 'tipCents', 'stylistShareCents'])
-      .select(['brand', 'last4', 'failureReason'])
-      .whereRef('bookingId', '=', 'bookings.id')
-      .orderBy((payment) => payment('payments.status', '=', 'failed'))
-      .orderBy('attempt', 'desc')
-      .limit(eb.lit(1)),
-  ).as('lastPayment'),
+  sql<BookingDetails['lastPayment']>`(select to_json(payment) from (
+    select attempt, status, amount_cents as "amountCents", tip_cents as "tipCents",
+      stylist_share_cents as "stylistShareCents", brand, last4, failure_reason as "failureReason"
+    from payments where booking_id = bookings.id and bookings.closed_at is not null
+    order by status = 'failed', attempt desc limit 1
+  ) as payment)`.as('lastPayment'),
   jsonArrayFrom(
     eb
       .selectFrom('refunds')
@@ -52,6 +49,7 @@ const detailColumns = [
       .select(['refunds.status', 'refunds.createdAt'])
       .whereRef('bookingId', '=', 'bookings.id')
       .where('refunds.status', '=', 'settled')
+      .where('bookings.paymentState', 'in', ['refunded', 'partially_refunded'])
       .orderBy('sequenceNumber'),
   ).as('settledRefunds'),
   jsonArrayFrom(
@@ -66,11 +64,15 @@ const detailColumns = [
     eb
       .selectFrom('locationPings')
       .select(['lat', 'lng', 'at'])
-      .whereRef('bookingId', '=', 'bookings.id'),
+      .whereRef('bookingId', '=', 'bookings.id')
+      .where('bookings.status', '=', 'on_the_way'),
   ).as('ping'),
 ] as const;
 
-export function selectBookingDetails(db: Database, viewer: Viewer): BookingQuery<BookingDetails> {
+export function selectBookingDetails(
+  db: Database,
+  viewer: ViewerOperand,
+): BookingQuery<BookingDetails> {
   const unreadCountColumn = eb
     .selectFrom('conversations')
     .select('unreadCount')

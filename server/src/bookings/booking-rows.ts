@@ -1,4 +1,5 @@
-import type { PartyRole } from '@hearthcut/core/schemas/accounts';
+import { memoize } from '@hearthcut/core/memoize';
+import type { PartyRole, Role } from '@hearthcut/core/schemas/accounts';
 import {
   expressionBuilder,
   sql,
@@ -11,6 +12,7 @@ import {
 } from 'kysely';
 import type { Viewer } from '../accounts/viewer';
 import type { Database, Tables } from '../database/connection';
+import { prepareQuery, type Operand, type Placeholders } from '../database/prepared-query';
 import { createNotFoundError } from '../database/rows';
 import type { UnitOfWork } from '../database/unit-of-work';
 import { lockStylist, type StylistRow } from '../stylists/stylist-rows';
@@ -22,6 +24,13 @@ export interface BookingRow extends Selectable<Tables['bookings']>, Record<Party
 
 export type BookingQuery<Row = BookingRow> = SelectQueryBuilder<Tables, 'bookings', Row>;
 export type BookingChanges = Updateable<Tables['bookings']>;
+
+export interface ViewerOperand {
+  role: Role;
+  id: Operand<string>;
+}
+
+export type BookingLookup = Placeholders<{ bookingId: string; viewerId: string }>;
 
 const eb = expressionBuilder<Tables, 'bookings'>();
 
@@ -38,6 +47,7 @@ const reviewRatingColumn = eb
   .selectFrom('reviews')
   .select('rating')
   .whereRef('bookingId', '=', 'bookings.id')
+  .where('bookings.paidAt', 'is not', null)
   .as('reviewRating');
 
 export const hasOpenDispute = sql<boolean>`exists (
@@ -48,7 +58,7 @@ export function involvesUser(userId: string): Expression<SqlBool> {
   return eb('bookings.clientId', '=', userId).or('bookings.stylistId', '=', userId);
 }
 
-export function isBookingVisibleTo(viewer: Viewer): Expression<SqlBool> {
+export function isBookingVisibleTo(viewer: ViewerOperand): Expression<SqlBool> {
   return viewer.role === 'admin' ? eb.lit(true) : eb(PARTY_ID_COLUMNS[viewer.role], '=', viewer.id);
 }
 
@@ -59,34 +69,42 @@ export function selectBookings(db: Database): BookingQuery {
     .select([...partyColumns, reviewRatingColumn]);
 }
 
-function selectVisibleBooking(db: Database, viewer: Viewer, bookingId: string): BookingQuery {
-  return selectBookings(db).where('id', '=', bookingId).where(isBookingVisibleTo(viewer));
-}
+const getBookingQueries = memoize((role: Role) => {
+  const selectBooking = (db: Database, { bookingId, viewerId }: BookingLookup): BookingQuery =>
+    selectBookings(db)
+      .where('id', '=', bookingId)
+      .where(isBookingVisibleTo({ role, id: viewerId }));
+  return {
+    read: prepareQuery(selectBooking),
+    lock: prepareQuery((db, lookup: BookingLookup) => selectBooking(db, lookup).forNoKeyUpdate()),
+  };
+});
+
+const systemLockQuery = prepareQuery((db, { bookingId }: Placeholders<{ bookingId: string }>) =>
+  selectBookings(db).where('id', '=', bookingId).forNoKeyUpdate(),
+);
 
 export function getBookingRow(
   db: Database,
   viewer: Viewer,
   bookingId: string,
 ): Promise<BookingRow> {
-  return selectVisibleBooking(db, viewer, bookingId).executeTakeFirstOrThrow(createNotFoundError);
+  const { read } = getBookingQueries(viewer.role);
+  return read.executeTakeFirstOrThrow(db, { bookingId, viewerId: viewer.id }, createNotFoundError);
 }
 
 /** Every change to a booking, its payments, its disputes or its messages holds this lock. */
 export function lockBooking(
-  work: UnitOfWork,
+  { db }: UnitOfWork,
   viewer: Viewer,
   bookingId: string,
 ): Promise<BookingRow> {
-  return selectVisibleBooking(work.db, viewer, bookingId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(createNotFoundError);
+  const { lock } = getBookingQueries(viewer.role);
+  return lock.executeTakeFirstOrThrow(db, { bookingId, viewerId: viewer.id }, createNotFoundError);
 }
 
-export function lockBookingAsSystem(work: UnitOfWork, bookingId: string): Promise<BookingRow> {
-  return selectBookings(work.db)
-    .where('id', '=', bookingId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
+export function lockBookingAsSystem({ db }: UnitOfWork, bookingId: string): Promise<BookingRow> {
+  return systemLockQuery.executeTakeFirstOrThrow(db, { bookingId });
 }
 
 /** Locks the stylist before the booking, as the lock order requires. */
@@ -96,8 +114,11 @@ export async function lockBookingWithStylist(
   bookingId: string,
 ): Promise<{ booking: BookingRow; stylist: StylistRow }> {
   const { stylistId } = await getBookingRow(work.db, viewer, bookingId);
-  const stylist = await lockStylist(work, stylistId);
-  return { stylist, booking: await lockBooking(work, viewer, bookingId) };
+  const [stylist, booking] = await Promise.all([
+    lockStylist(work, stylistId),
+    lockBooking(work, viewer, bookingId),
+  ]);
+  return { stylist, booking };
 }
 
 export async function updateBooking(

@@ -1,30 +1,31 @@
-import { fromEpochMinute } from '@hearthcut/core/durations';
 import { DomainError } from '@hearthcut/core/errors';
 import type { Interval } from '@hearthcut/core/intervals';
-import type { Availability, Slots } from '@hearthcut/core/schemas/availability';
+import type { Availability } from '@hearthcut/core/schemas/availability';
 import { getSlotState, listSlotDays, type Calendar } from '@hearthcut/core/slots';
 import { sql, type AliasedRawBuilder, type Expression, type RawBuilder } from 'kysely';
+import { prepareQuery, type Operand, type Placeholders } from '../database/prepared-query';
 import type { QueryScope } from '../database/unit-of-work';
+import type { FreeSlots } from './slots-reply';
 
 /** The future time that a stylist's bookings hold. */
 export function selectBookedIntervals(
   stylistId: Expression<string>,
-  now: Date | Expression<Date>,
-  ignoredBookingId?: string,
+  now: Operand<Date>,
+  ignoredBookingId?: Operand<string | undefined>,
 ): RawBuilder<Interval[]> {
   return sql`to_json(array(select booked from (
     select (date_part('epoch', start_at) / 60)::int as start,
       (date_part('epoch', end_at) / 60)::int as end
     from bookings
     where stylist_id = ${stylistId} and holds_time and end_at > ${now}
-      ${ignoredBookingId ? sql`and id <> ${ignoredBookingId}` : sql``}
+      ${ignoredBookingId ? sql`and id is distinct from ${ignoredBookingId}` : sql``}
   ) as booked))`;
 }
 
 /** The same, as a column of a query on `stylistProfiles`. */
 export function createBookedColumn(
-  now: Date | Expression<Date>,
-  ignoredBookingId?: string,
+  now: Operand<Date>,
+  ignoredBookingId?: Operand<string | undefined>,
 ): AliasedRawBuilder<Interval[], 'booked'> {
   return selectBookedIntervals(sql`stylist_profiles.user_id`, now, ignoredBookingId).as('booked');
 }
@@ -34,28 +35,30 @@ export function toCalendar(stylist: {
   timeZone: string;
   booked: Interval[];
 }): Calendar {
-  return { ...stylist.availability, timeZone: stylist.timeZone, booked: stylist.booked };
+  const { rules, blackouts, timeOff } = stylist.availability;
+  return { rules, blackouts, timeOff, timeZone: stylist.timeZone, booked: stylist.booked };
 }
+
+const calendarQuery = prepareQuery(
+  (db, values: Placeholders<{ stylistId: string; now: Date; ignoredBookingId?: string }>) =>
+    db
+      .selectFrom('stylistProfiles')
+      .select(['availability', 'timeZone', createBookedColumn(values.now, values.ignoredBookingId)])
+      .where('userId', '=', values.stylistId),
+);
 
 export async function loadCalendar(
   { db, now }: QueryScope,
   stylistId: string,
   ignoredBookingId?: string,
 ): Promise<Calendar> {
-  const stylist = await db
-    .selectFrom('stylistProfiles')
-    .select(['availability', 'timeZone', createBookedColumn(now, ignoredBookingId)])
-    .where('userId', '=', stylistId)
-    .executeTakeFirstOrThrow();
-  return toCalendar(stylist);
+  return toCalendar(
+    await calendarQuery.executeTakeFirstOrThrow(db, { stylistId, now, ignoredBookingId }),
+  );
 }
 
-export function buildSlots(calendar: Calendar, durationMin: number, now: Date): Slots {
-  const days = listSlotDays(calendar, durationMin, now).map(({ date, starts }) => ({
-    date,
-    starts: starts.map((start) => fromEpochMinute(start).toISOString()),
-  }));
-  return { timeZone: calendar.timeZone, days };
+export function buildSlots(calendar: Calendar, durationMin: number, now: Date): FreeSlots {
+  return { timeZone: calendar.timeZone, days: listSlotDays(calendar, durationMin, now) };
 }
 
 export function assertSlotFree(

@@ -10,12 +10,14 @@ import { createQueryScope } from '../database/unit-of-work';
 import type { App } from '../http/app';
 import { acceptMove, declineMove, listMoveSlots, proposeMove } from './moves';
 import { getBooking } from './read-bookings';
+import { sendSlots } from './slots-reply';
 
 export function registerMoveRoutes(app: App, context: AppContext): void {
   app.get('/bookings/:id/slots', {
     config: { access: ['client', 'stylist'] },
     schema: { params: idParamsSchema, response: { 200: slotsSchema } },
-    handler: ({ party, params }) => listMoveSlots(createQueryScope(context), party, params.id),
+    handler: async ({ party, params }, reply) =>
+      sendSlots(reply, await listMoveSlots(createQueryScope(context), party, params.id)),
   });
 
   app.post('/bookings/:id/move', {

@@ -2,7 +2,6 @@ import { assertActionOffered } from '@hearthcut/core/booking-actions';
 import { sumDurations } from '@hearthcut/core/durations';
 import { DomainError } from '@hearthcut/core/errors';
 import { getRequestExpiry } from '@hearthcut/core/lifecycle';
-import type { Slots } from '@hearthcut/core/schemas/availability';
 import type { Party } from '../accounts/viewer';
 import type { AppContext } from '../context';
 import { runInTransaction, type QueryScope, type UnitOfWork } from '../database/unit-of-work';
@@ -19,6 +18,7 @@ import {
 import { getBookingTimes, getVisitNoticeTime } from './booking-times';
 import { assertSlotFree, buildSlots, loadCalendar } from './calendars';
 import { getOtherRole } from './parties';
+import type { FreeSlots } from './slots-reply';
 import { recordTimelineEvent } from './timeline';
 
 const NO_PROPOSAL = { moveStartAt: null, moveProposedBy: null };
@@ -27,7 +27,7 @@ export async function listMoveSlots(
   scope: QueryScope,
   party: Party,
   bookingId: string,
-): Promise<Slots> {
+): Promise<FreeSlots> {
   const booking = await getBookingRow(scope.db, party, bookingId);
   assertActionOffered('propose_move', booking, party.role, scope.now);
   const calendar = await loadCalendar(scope, booking.stylistId, booking.id);

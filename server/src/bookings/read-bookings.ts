@@ -2,25 +2,36 @@ import { addMilliseconds, fromEpochMinute } from '@hearthcut/core/durations';
 import { createFieldError } from '@hearthcut/core/errors';
 import { DEPARTURE_OPENS_BEFORE_START_MS, UNFINISHED_STATUSES } from '@hearthcut/core/lifecycle';
 import { LIMITS } from '@hearthcut/core/limits';
+import { memoize } from '@hearthcut/core/memoize';
+import type { PartyRole, Role } from '@hearthcut/core/schemas/accounts';
 import type { Booking, BookingListQuery, BookingScope } from '@hearthcut/core/schemas/bookings';
 import type { Page } from '@hearthcut/core/schemas/common';
 import { toWallClock } from '@hearthcut/core/time-format';
 import { getZonedDay } from '@hearthcut/core/zoned-days';
-import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import type { Party, Viewer } from '../accounts/viewer';
 import type { Database, Tables } from '../database/connection';
-import { fetchPage, instantKeySchema } from '../database/pagination';
+import { instantKeySchema, preparePagedQuery } from '../database/pagination';
+import { prepareQuery, type Placeholders } from '../database/prepared-query';
 import { createNotFoundError } from '../database/rows';
 import type { QueryScope } from '../database/unit-of-work';
 import { getStylistRow } from '../stylists/stylist-rows';
 import { selectBookingDetails } from './booking-details';
-import type { BookingRow } from './booking-rows';
+import type { BookingLookup, BookingRow } from './booking-rows';
 import { presentBooking } from './present-booking';
 import { loadRequestContexts } from './request-context';
 
 const eb = expressionBuilder<Tables, 'bookings'>();
 const isActive = eb('closedAt', 'is', null);
 const isScheduled = isActive.and('status', 'in', UNFINISHED_STATUSES);
+
+/** The instants are set only for the `today` scope. */
+interface ListValues {
+  partyId: string;
+  dayStart?: Date;
+  dayEnd?: Date;
+  departureLimit?: Date;
+}
 
 const SCOPE_FILTERS: Record<Exclude<BookingScope, 'today'>, Expression<SqlBool>> = {
   all: eb.lit(true),
@@ -31,25 +42,53 @@ const SCOPE_FILTERS: Record<Exclude<BookingScope, 'today'>, Expression<SqlBool>>
 };
 
 /** A stylist's accepted jobs that start today, and any other that they can or must act on now. */
-async function createTodayFilter(
-  { db, now }: QueryScope,
-  { id: stylistId, role }: Party,
-): Promise<Expression<SqlBool>> {
-  if (role !== 'stylist') {
-    throw createFieldError('scope', 'invalid_input', 'Only stylists have a list of today’s jobs.');
-  }
-  const { timeZone } = await getStylistRow(db, stylistId);
-  const today = getZonedDay(timeZone, toWallClock(now, timeZone).date);
-  const jobIds = db.selectFrom('bookings').select('id').where('stylistId', '=', stylistId);
+function createTodayFilter(db: Database, values: Placeholders<ListValues>): Expression<SqlBool> {
+  const jobIds = db.selectFrom('bookings').select('id').where('stylistId', '=', values.partyId);
   const startingToday = jobIds
     .where('status', 'in', [...UNFINISHED_STATUSES, 'completed'])
-    .where('startAt', '>=', fromEpochMinute(today.start))
-    .where('startAt', '<', fromEpochMinute(today.end));
+    .where(sql<boolean>`start_at >= ${values.dayStart} and start_at < ${values.dayEnd}`);
   const actionable = jobIds
     .where(isScheduled)
-    .where('startAt', '<=', addMilliseconds(now, DEPARTURE_OPENS_BEFORE_START_MS));
+    .where(sql<boolean>`start_at <= ${values.departureLimit}`);
   return eb('id', 'in', startingToday.unionAll(actionable));
 }
+
+async function getTodayValues({ db, now }: QueryScope, party: Party): Promise<ListValues> {
+  if (party.role !== 'stylist') {
+    throw createFieldError('scope', 'invalid_input', 'Only stylists have a list of today’s jobs.');
+  }
+  const { timeZone } = await getStylistRow(db, party.id);
+  const today = getZonedDay(timeZone, toWallClock(now, timeZone).date);
+  return {
+    partyId: party.id,
+    dayStart: fromEpochMinute(today.start),
+    dayEnd: fromEpochMinute(today.end),
+    departureLimit: addMilliseconds(now, DEPARTURE_OPENS_BEFORE_START_MS),
+  };
+}
+
+const getDetailsQuery = memoize((role: Role) =>
+  prepareQuery((db, { bookingId, viewerId }: BookingLookup) =>
+    selectBookingDetails(db, { role, id: viewerId }).where('id', '=', bookingId),
+  ),
+);
+
+const getListQuery = memoize((role: PartyRole) =>
+  memoize((scope: BookingScope) =>
+    preparePagedQuery(
+      (db: Database, values: Placeholders<ListValues>) =>
+        selectBookingDetails(db, { role, id: values.partyId }).where(
+          scope === 'today' ? createTodayFilter(db, values) : SCOPE_FILTERS[scope],
+        ),
+      {
+        columns: ['startAt', 'id'],
+        direction: scope === 'past' || scope === 'all' ? 'desc' : 'asc',
+        keySchema: instantKeySchema,
+        getKey: (row) => [row.startAt, row.id],
+      },
+    ),
+  ),
+);
 
 function listUnansweredIds(viewer: Viewer, rows: BookingRow[]): string[] {
   if (viewer.role !== 'stylist') return [];
@@ -61,9 +100,12 @@ export async function getBooking(
   viewer: Viewer,
   bookingId: string,
 ): Promise<Booking> {
-  const row = await selectBookingDetails(db, viewer)
-    .where('id', '=', bookingId)
-    .executeTakeFirstOrThrow(createNotFoundError);
+  const lookup = { bookingId, viewerId: viewer.id };
+  const row = await getDetailsQuery(viewer.role).executeTakeFirstOrThrow(
+    db,
+    lookup,
+    createNotFoundError,
+  );
   const contexts = await loadRequestContexts(db, listUnansweredIds(viewer, [row]));
   return presentBooking(row, viewer.role, now, contexts.get(row.id));
 }
@@ -74,18 +116,13 @@ export async function listBookings(
   { scope, cursor }: BookingListQuery,
 ): Promise<Page<Booking>> {
   const { db, now } = queryScope;
-  const filter =
-    scope === 'today' ? await createTodayFilter(queryScope, party) : SCOPE_FILTERS[scope];
-  const { items: rows, nextCursor } = await fetchPage(
-    selectBookingDetails(db, party).where(filter),
-    {
-      cursor,
-      columns: ['startAt', 'id'],
-      direction: scope === 'past' || scope === 'all' ? 'desc' : 'asc',
-      keySchema: instantKeySchema,
-      getKey: (row) => [row.startAt, row.id],
-      toItem: (row) => row,
-    },
+  const values =
+    scope === 'today' ? await getTodayValues(queryScope, party) : { partyId: party.id };
+  const query = getListQuery(party.role)(scope);
+  const { items: rows, nextCursor } = await query.fetchPage(
+    db,
+    { ...values, cursor },
+    (row) => row,
   );
   const contexts = await loadRequestContexts(db, listUnansweredIds(party, rows));
   const items = rows.map((row) => presentBooking(row, party.role, now, contexts.get(row.id)));

@@ -3,6 +3,7 @@ import type { RequestContext, TravelGap } from '@hearthcut/core/schemas/bookings
 import { assessTravelGap } from '@hearthcut/core/travel';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
+import { prepareQuery, type Placeholders } from '../database/prepared-query';
 
 interface AdjacentJob {
   address: Point | null;
@@ -36,6 +37,13 @@ const historyColumn = sql<Pick<RequestContext, 'completedVisitCount' | 'unpaidVi
   from bookings visit where visit.client_id = bookings.client_id and visit.status = 'completed'
 )`.as('history');
 
+const contextsQuery = prepareQuery((db, { bookingIds }: Placeholders<{ bookingIds: string[] }>) =>
+  db
+    .selectFrom('bookings')
+    .select(['id', 'addressSnapshot', historyColumn, jobBeforeColumn, jobAfterColumn])
+    .where(sql<boolean>`id = any(${bookingIds})`),
+);
+
 function toTravelGap(address: Point | null, job: AdjacentJob | null): TravelGap | null {
   return address && job?.address ? assessTravelGap(address, job.address, job.gapMin) : null;
 }
@@ -45,11 +53,7 @@ export async function loadRequestContexts(
   bookingIds: string[],
 ): Promise<Map<string, RequestContext>> {
   if (bookingIds.length === 0) return new Map();
-  const rows = await db
-    .selectFrom('bookings')
-    .select(['id', 'addressSnapshot', historyColumn, jobBeforeColumn, jobAfterColumn])
-    .where(sql<boolean>`id = any(${bookingIds})`)
-    .execute();
+  const rows = await contextsQuery.execute(db, { bookingIds });
   return new Map(
     rows.map(({ id, addressSnapshot, history, jobBefore, jobAfter }) => [
       id,

@@ -5,6 +5,7 @@ import {
   browseQuerySchema,
   stylistProfileSchema,
 } from '@hearthcut/core/schemas/stylists';
+import { sendSlots } from '../bookings/slots-reply';
 import type { AppContext } from '../context';
 import { createQueryScope } from '../database/unit-of-work';
 import type { App } from '../http/app';
@@ -31,7 +32,9 @@ export function registerBrowseRoutes(app: App, context: AppContext): void {
       querystring: slotsQuerySchema,
       response: { 200: slotsSchema },
     },
-    handler: ({ viewer, params, query }) =>
-      getPublicSlots(createQueryScope(context), viewer, params.id, query.serviceIds),
+    handler: async ({ viewer, params, query }, reply) => {
+      const scope = createQueryScope(context);
+      return sendSlots(reply, await getPublicSlots(scope, viewer, params.id, query.serviceIds));
+    },
   });
 }

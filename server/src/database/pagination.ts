@@ -1,8 +1,10 @@
 import { createFieldError } from '@hearthcut/core/errors';
 import { LIMITS } from '@hearthcut/core/limits';
-import { idSchema, instantSchema, type Page } from '@hearthcut/core/schemas/common';
+import { idSchema, instantSchema, type Page, type PageQuery } from '@hearthcut/core/schemas/common';
 import { sql, type SelectQueryBuilder, type StringReference } from 'kysely';
 import * as z from 'zod';
+import type { Database } from './connection';
+import { prepareQuery, type Placeholders } from './prepared-query';
 
 const sequenceKeySchema = z.tuple([z.int()]);
 export const instantKeySchema = z.tuple([
@@ -22,59 +24,75 @@ export function decodeCursor<Key>(cursor: string, keySchema: z.ZodType<Key>): Ke
   }
 }
 
-interface KeysetOptions<DB, Table extends keyof DB, Row, Item> {
-  cursor: string | undefined;
+interface Keyset<DB, Table extends keyof DB, Row> {
   /** The sort key, which must be unique across the rows. */
   columns: StringReference<DB, Table>[];
   direction: 'asc' | 'desc';
   keySchema: z.ZodType<unknown[]>;
   getKey: (row: Row) => unknown[];
-  toItem: (row: Row) => Item;
+}
+
+export interface PagedQuery<Values, Row> {
+  fetchPage<Item>(
+    db: Database,
+    values: Values & PageQuery,
+    toItem: (row: Row) => Item,
+  ): Promise<Page<Item>>;
 }
 
 /** Keyset pagination: any page costs one index range scan, however deep it is. */
-export async function fetchPage<DB, Table extends keyof DB, Row, Item>(
-  query: SelectQueryBuilder<DB, Table, Row>,
-  options: KeysetOptions<DB, Table, Row, Item>,
-): Promise<Page<Item>> {
-  const columns = options.columns.map((column) => sql.ref(column));
-  let pageQuery = query.limit(sql.lit(LIMITS.pageSize + 1));
-  for (const column of columns) pageQuery = pageQuery.orderBy(column, options.direction);
-  if (options.cursor) {
-    const key = decodeCursor(options.cursor, options.keySchema);
-    const operator = sql.raw(options.direction === 'asc' ? '>' : '<');
-    pageQuery = pageQuery.where(
-      sql<boolean>`(${sql.join(columns)}) ${operator} (${sql.join(key)})`,
-    );
-  }
+export function preparePagedQuery<Values, DB, Table extends keyof DB, Row>(
+  buildQuery: (db: Database, values: Placeholders<Values>) => SelectQueryBuilder<DB, Table, Row>,
+  { columns, direction, keySchema, getKey }: NoInfer<Keyset<DB, Table, Row>>,
+): PagedQuery<Values, Row> {
+  const references = columns.map((column) => sql.ref(column));
 
-  const rows = await pageQuery.execute();
-  const lastRow = rows.length > LIMITS.pageSize ? rows[LIMITS.pageSize - 1] : undefined;
+  function selectPage(
+    db: Database,
+    values: Placeholders<Values>,
+  ): SelectQueryBuilder<DB, Table, Row> {
+    const query = buildQuery(db, values).limit(sql.lit(LIMITS.pageSize + 1));
+    return references.reduce((ordered, column) => ordered.orderBy(column, direction), query);
+  }
+  const firstPageQuery = prepareQuery(selectPage);
+  // The parts of the cursor's key are the values named 0, 1 and so on.
+  const laterPageQuery = prepareQuery<Values & Record<number, unknown>, Row>((db, values) => {
+    const key = columns.map((_column, index) => values[index]);
+    const operator = sql.raw(direction === 'asc' ? '>' : '<');
+    return selectPage(db, values).where(
+      sql<boolean>`(${sql.join(references)}) ${operator} (${sql.join(key)})`,
+    );
+  });
+
   return {
-    items: rows.slice(0, LIMITS.pageSize).map(options.toItem),
-    nextCursor: lastRow ? encodeCursor(options.getKey(lastRow)) : null,
+    async fetchPage(db, values, toItem) {
+      const rows: Row[] = await (values.cursor
+        ? laterPageQuery.execute(db, { ...values, ...decodeCursor(values.cursor, keySchema) })
+        : firstPageQuery.execute(db, values));
+      const lastRow = rows.length > LIMITS.pageSize ? rows[LIMITS.pageSize - 1] : undefined;
+      return {
+        items: rows.slice(0, LIMITS.pageSize).map(toItem),
+        nextCursor: lastRow ? encodeCursor(getKey(lastRow)) : null,
+      };
+    },
   };
 }
 
 /** Pages by a table's sequence number, newest first. */
-export function fetchNewestPage<
+export function prepareNewestFirstQuery<
+  Values,
   DB,
   Table extends keyof DB,
   Row extends { sequenceNumber: number },
-  Item,
 >(
-  query: SelectQueryBuilder<DB, Table, Row>,
-  sequenceColumn: StringReference<DB, Table>,
-  cursor: string | undefined,
-  toItem: (row: Row) => Item,
-): Promise<Page<Item>> {
-  return fetchPage(query, {
-    cursor,
+  buildQuery: (db: Database, values: Placeholders<Values>) => SelectQueryBuilder<DB, Table, Row>,
+  sequenceColumn: NoInfer<StringReference<DB, Table>>,
+): PagedQuery<Values, Row> {
+  return preparePagedQuery(buildQuery, {
     columns: [sequenceColumn],
     direction: 'desc',
     keySchema: sequenceKeySchema,
     getKey: (row) => [row.sequenceNumber],
-    toItem,
   });
 }
 

@@ -50,7 +50,6 @@ const getRowMapper = memoize((columnList: string) => {
 
 /** Names each statement, so that PostgreSQL plans it once for each connection. */
 export function withPreparedStatements(client: pg.PoolClient): StatementClient {
-  // After a timeout the connection may still hold an open transaction, so it is discarded.
   let isBroken = false;
   return {
     async query(text, values) {

@@ -3,7 +3,7 @@ import { idSchema, type Page } from '@hearthcut/core/schemas/common';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import * as z from 'zod';
 import type { Database, Tables } from '../database/connection';
-import { fetchPage } from '../database/pagination';
+import { preparePagedQuery } from '../database/pagination';
 import { createNotFoundError } from '../database/rows';
 import type { UnitOfWork } from '../database/unit-of-work';
 import { getAvatarUrl } from '../photos/photo-urls';
@@ -34,11 +34,11 @@ function selectBalances(
     .select(['name', 'photoId']);
 }
 
-function toBalance({ photoId, lastPayoutAt, ...row }: BalanceRow): Balance {
+function toBalance(row: BalanceRow): Balance {
   return {
     ...row,
-    photoUrl: getAvatarUrl(photoId),
-    lastPayoutAt: lastPayoutAt?.toISOString() ?? null,
+    photoUrl: getAvatarUrl(row.photoId),
+    lastPayoutAt: row.lastPayoutAt?.toISOString() ?? null,
   };
 }
 
@@ -50,17 +50,18 @@ export async function getBalance(db: Database, stylistId: string): Promise<Balan
   );
 }
 
+const balancesQuery = preparePagedQuery(
+  (db: Database) =>
+    selectBalances(db).where(sql<boolean>`(earned_cents > 0 or paid_out_cents > 0)`),
+  {
+    columns: ['owedCents', 'stylistId'],
+    direction: 'desc',
+    keySchema: owedKeySchema,
+    getKey: (row) => [row.owedCents, row.stylistId],
+  },
+);
+
 /** Stylists who have ever earned, largest amount owed first. */
 export function listBalances(db: Database, cursor: string | undefined): Promise<Page<Balance>> {
-  return fetchPage(
-    selectBalances(db).where(sql<boolean>`(earned_cents > 0 or paid_out_cents > 0)`),
-    {
-      cursor,
-      columns: ['owedCents', 'stylistId'],
-      direction: 'desc',
-      keySchema: owedKeySchema,
-      getKey: (row) => [row.owedCents, row.stylistId],
-      toItem: toBalance,
-    },
-  );
+  return balancesQuery.fetchPage(db, { cursor }, toBalance);
 }

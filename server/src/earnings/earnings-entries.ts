@@ -3,10 +3,11 @@ import { calculateStylistEarnings } from '@hearthcut/core/pricing';
 import type { Page } from '@hearthcut/core/schemas/common';
 import type { EarningsEntry } from '@hearthcut/core/schemas/earnings';
 import { toWallClock } from '@hearthcut/core/time-format';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import type { BookingRow } from '../bookings/booking-rows';
 import type { Database, Tables } from '../database/connection';
-import { fetchPage, instantKeySchema } from '../database/pagination';
+import { instantKeySchema, preparePagedQuery } from '../database/pagination';
+import { prepareQuery, type Placeholders } from '../database/prepared-query';
 import type { StylistRow } from '../stylists/stylist-rows';
 
 type JobPrice = Pick<BookingRow, 'status' | 'subtotalCents' | 'travelFeeCents' | 'cancelFeeCents'>;
@@ -25,7 +26,7 @@ export function calculateJobEarnings(job: JobPrice, tipCents: number): number {
 
 function selectJobs(
   db: Database,
-  stylistId: string,
+  stylistId: Expression<string>,
 ): SelectQueryBuilder<Tables, 'bookings' | 'users', Job> {
   return db
     .selectFrom('bookings')
@@ -52,29 +53,37 @@ function toJobEntry(job: Job, tipCents: number, date: string): EarningsEntry {
   };
 }
 
+type Period = Placeholders<{ userId: string; start: Date; end: Date }>;
+
+const paymentsQuery = prepareQuery((db, { userId, start, end }: Period) =>
+  selectJobs(db, userId)
+    .innerJoin('payments', 'payments.bookingId', 'bookings.id')
+    .select((eb) => ['tipCents', eb.ref('paidAt').$notNull().as('paidAt')])
+    .where('payments.status', '<>', 'failed')
+    .where('paidAt', '>=', start)
+    .where('paidAt', '<', end)
+    .orderBy('paidAt'),
+);
+
+const refundsQuery = prepareQuery((db, { userId, start, end }: Period) =>
+  selectJobs(db, userId)
+    .innerJoin('refunds', 'refunds.bookingId', 'bookings.id')
+    .select(['refunds.id', 'stylistShareCents', 'refunds.createdAt'])
+    .where('refunds.stylistId', '=', userId)
+    .where('refunds.status', '=', 'settled')
+    .where('refunds.createdAt', '>=', start)
+    .where('refunds.createdAt', '<', end)
+    .orderBy('sequenceNumber'),
+);
+
 /** Payments and refunds from `period.start` up to but excluding `period.end`, by date. */
 export async function listEarningsEntries(
   db: Database,
   { userId, timeZone }: StylistRow,
   period: { start: Date; end: Date },
 ): Promise<EarningsEntry[]> {
-  const payments = await selectJobs(db, userId)
-    .innerJoin('payments', 'payments.bookingId', 'bookings.id')
-    .select((eb) => ['tipCents', eb.ref('paidAt').$notNull().as('paidAt')])
-    .where('payments.status', '<>', 'failed')
-    .where('paidAt', '>=', period.start)
-    .where('paidAt', '<', period.end)
-    .orderBy('paidAt')
-    .execute();
-  const refunds = await selectJobs(db, userId)
-    .innerJoin('refunds', 'refunds.bookingId', 'bookings.id')
-    .select(['refunds.id', 'stylistShareCents', 'refunds.createdAt'])
-    .where('refunds.stylistId', '=', userId)
-    .where('refunds.status', '=', 'settled')
-    .where('refunds.createdAt', '>=', period.start)
-    .where('refunds.createdAt', '<', period.end)
-    .orderBy('sequenceNumber')
-    .execute();
+  const payments = await paymentsQuery.execute(db, { userId, ...period });
+  const refunds = await refundsQuery.execute(db, { userId, ...period });
 
   const paymentEntries = payments.map((job) =>
     toJobEntry(job, job.tipCents, toWallClock(job.paidAt, timeZone).date),
@@ -90,17 +99,23 @@ export async function listEarningsEntries(
   return [...paymentEntries, ...refundEntries].sort((a, b) => a.date.localeCompare(b.date));
 }
 
+const awaitingJobsQuery = preparePagedQuery(
+  (db: Database, { userId }: Placeholders<{ userId: string }>) =>
+    selectJobs(db, userId).select('startAt').where(isMoneyDue),
+  {
+    columns: ['startAt', 'bookings.id'],
+    direction: 'desc',
+    keySchema: instantKeySchema,
+    getKey: (job) => [job.startAt, job.bookingId],
+  },
+);
+
 export function listAwaitingEntries(
   db: Database,
   { userId, timeZone }: StylistRow,
   cursor: string | undefined,
 ): Promise<Page<EarningsEntry>> {
-  return fetchPage(selectJobs(db, userId).select('startAt').where(isMoneyDue), {
-    cursor,
-    columns: ['startAt', 'bookings.id'],
-    direction: 'desc',
-    keySchema: instantKeySchema,
-    getKey: (job) => [job.startAt, job.bookingId],
-    toItem: (job) => toJobEntry(job, 0, toWallClock(job.startAt, timeZone).date),
-  });
+  return awaitingJobsQuery.fetchPage(db, { userId, cursor }, (job) =>
+    toJobEntry(job, 0, toWallClock(job.startAt, timeZone).date),
+  );
 }

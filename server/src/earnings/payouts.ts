@@ -6,7 +6,8 @@ import type { Payout } from '@hearthcut/core/schemas/earnings';
 import { logAdminAction } from '../admin/admin-log';
 import type { AppContext } from '../context';
 import type { Database } from '../database/connection';
-import { fetchNewestPage } from '../database/pagination';
+import { prepareNewestFirstQuery } from '../database/pagination';
+import type { Placeholders } from '../database/prepared-query';
 import { createNotFoundError, withIsoCreatedAt } from '../database/rows';
 import { runInTransaction } from '../database/unit-of-work';
 import { notifyUser } from '../notifications/notify';
@@ -17,16 +18,21 @@ interface PayoutRecord extends PayoutInput {
   idempotencyKey: string;
 }
 
+const payoutsQuery = prepareNewestFirstQuery(
+  (db: Database, { stylistId }: Placeholders<{ stylistId: string }>) =>
+    db
+      .selectFrom('payouts')
+      .select(['id', 'sequenceNumber', 'amountCents', 'reference', 'createdAt'])
+      .where('stylistId', '=', stylistId),
+  'sequenceNumber',
+);
+
 export function listPayouts(
   db: Database,
   stylistId: string,
   cursor: string | undefined,
 ): Promise<Page<Payout>> {
-  const query = db
-    .selectFrom('payouts')
-    .select(['id', 'sequenceNumber', 'amountCents', 'reference', 'createdAt'])
-    .where('stylistId', '=', stylistId);
-  return fetchNewestPage(query, 'sequenceNumber', cursor, withIsoCreatedAt);
+  return payoutsQuery.fetchPage(db, { stylistId, cursor }, withIsoCreatedAt);
 }
 
 /** Records a transfer that the operator made outside the app. */

@@ -4,24 +4,29 @@ import type { Party } from '../accounts/viewer';
 import { getBookingRow, partyColumns } from '../bookings/booking-rows';
 import { getOtherRole, presentParty } from '../bookings/parties';
 import type { Database } from '../database/connection';
-import { fetchNewestPage } from '../database/pagination';
+import { prepareNewestFirstQuery } from '../database/pagination';
+import type { Placeholders } from '../database/prepared-query';
 import type { QueryScope } from '../database/unit-of-work';
+
+const conversationsQuery = prepareNewestFirstQuery(
+  (db: Database, { userId }: Placeholders<{ userId: string }>) =>
+    db
+      .selectFrom('conversations')
+      .innerJoin('bookings', 'bookings.id', 'conversations.bookingId')
+      .innerJoin('messages', 'sequenceNumber', 'lastMessageNumber')
+      .select(['conversations.bookingId', 'unreadCount', 'status', 'startAt', 'endAt', 'timeZone'])
+      .select(['sequenceNumber', 'messages.id', 'senderRole', 'text', 'messages.createdAt'])
+      .select(partyColumns)
+      .where('userId', '=', userId),
+  'lastMessageNumber',
+);
 
 export function listConversations(
   { db, now }: QueryScope,
   party: Party,
   cursor: string | undefined,
 ): Promise<Page<Conversation>> {
-  const query = db
-    .selectFrom('conversations')
-    .innerJoin('bookings', 'bookings.id', 'conversations.bookingId')
-    .innerJoin('messages', 'sequenceNumber', 'lastMessageNumber')
-    .select(['conversations.bookingId', 'unreadCount', 'status', 'startAt', 'endAt', 'timeZone'])
-    .select(['sequenceNumber', 'messages.id', 'senderRole', 'text', 'messages.createdAt'])
-    .select(partyColumns)
-    .where('userId', '=', party.id);
-
-  return fetchNewestPage(query, 'lastMessageNumber', cursor, (row) => ({
+  return conversationsQuery.fetchPage(db, { userId: party.id, cursor }, (row) => ({
     bookingId: row.bookingId,
     status: row.status,
     startAt: row.startAt.toISOString(),

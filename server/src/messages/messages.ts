@@ -9,7 +9,8 @@ import { getBookingRow, lockBooking, type BookingRow } from '../bookings/booking
 import { getOtherRole, getPartyId } from '../bookings/parties';
 import type { AppContext } from '../context';
 import type { Database } from '../database/connection';
-import { fetchNewestPage } from '../database/pagination';
+import { prepareNewestFirstQuery } from '../database/pagination';
+import type { Placeholders } from '../database/prepared-query';
 import { withIsoCreatedAt } from '../database/rows';
 import { runInTransaction, type UnitOfWork } from '../database/unit-of-work';
 import { notifyParty } from '../notifications/notify';
@@ -77,6 +78,12 @@ export async function sendMessage(
   });
 }
 
+const messagesQuery = prepareNewestFirstQuery(
+  (db: Database, { bookingId }: Placeholders<{ bookingId: string }>) =>
+    db.selectFrom('messages').selectAll().where('bookingId', '=', bookingId),
+  'sequenceNumber',
+);
+
 export async function listMessages(
   db: Database,
   viewer: Viewer,
@@ -92,6 +99,5 @@ export async function listMessages(
       .executeTakeFirst();
     if (!dispute) throw new DomainError('forbidden');
   }
-  const query = db.selectFrom('messages').selectAll().where('bookingId', '=', bookingId);
-  return fetchNewestPage(query, 'sequenceNumber', cursor, withIsoCreatedAt);
+  return messagesQuery.fetchPage(db, { bookingId, cursor }, withIsoCreatedAt);
 }

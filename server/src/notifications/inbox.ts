@@ -6,20 +6,26 @@ import {
 } from '@hearthcut/core/schemas/notifications';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
-import { fetchNewestPage } from '../database/pagination';
+import { prepareNewestFirstQuery } from '../database/pagination';
+import type { Placeholders } from '../database/prepared-query';
 import { countUpTo, withIsoCreatedAt } from '../database/rows';
+
+const inboxQuery = prepareNewestFirstQuery(
+  (db: Database, { userId }: Placeholders<{ userId: string }>) =>
+    db
+      .selectFrom('notifications')
+      .selectAll()
+      .where('userId', '=', userId)
+      .where('kind', '<>', 'message'),
+  'sequenceNumber',
+);
 
 export function listInbox(
   db: Database,
   userId: string,
   cursor: string | undefined,
 ): Promise<Page<InboxItem>> {
-  const query = db
-    .selectFrom('notifications')
-    .selectAll()
-    .where('userId', '=', userId)
-    .where('kind', '<>', 'message');
-  return fetchNewestPage(query, 'sequenceNumber', cursor, withIsoCreatedAt);
+  return inboxQuery.fetchPage(db, { userId, cursor }, withIsoCreatedAt);
 }
 
 export async function markInboxRead(db: Database, userId: string): Promise<void> {

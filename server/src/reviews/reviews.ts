@@ -1,6 +1,8 @@
 import { assertActionOffered } from '@hearthcut/core/booking-actions';
 import { DomainError } from '@hearthcut/core/errors';
+import { memoize } from '@hearthcut/core/memoize';
 import { getFirstName } from '@hearthcut/core/names';
+import type { Role } from '@hearthcut/core/schemas/accounts';
 import type { Page } from '@hearthcut/core/schemas/common';
 import type { Review, ReviewInput, ReviewListQuery } from '@hearthcut/core/schemas/reviews';
 import type { Viewer } from '../accounts/viewer';
@@ -8,7 +10,8 @@ import { lockBookingWithStylist } from '../bookings/booking-rows';
 import { isProfileVisibleTo } from '../browse/public-profiles';
 import type { AppContext } from '../context';
 import type { Database } from '../database/connection';
-import { fetchNewestPage } from '../database/pagination';
+import { prepareNewestFirstQuery } from '../database/pagination';
+import type { Placeholders } from '../database/prepared-query';
 import { withIsoCreatedAt } from '../database/rows';
 import { runInTransaction, type UnitOfWork } from '../database/unit-of-work';
 import { notifyParty } from '../notifications/notify';
@@ -55,26 +58,42 @@ export function createReview(
   });
 }
 
+interface ReviewFilters {
+  stylistId: string;
+  viewerId: string;
+  viewerRole: Role;
+  rating: number;
+}
+
+// Two queries, because each has an index of its own.
+const getReviewsQuery = memoize((hasRating: boolean) =>
+  prepareNewestFirstQuery((db: Database, filters: Placeholders<ReviewFilters>) => {
+    const visibleProfile = db
+      .selectFrom('stylistProfiles')
+      .select('userId')
+      .where('userId', '=', filters.stylistId)
+      .where(isProfileVisibleTo(filters.viewerId, filters.viewerRole));
+    return db
+      .selectFrom('reviews')
+      .innerJoin('users', 'users.id', 'clientId')
+      .select(['reviews.id', 'sequenceNumber', 'name', 'rating', 'text', 'reviews.createdAt'])
+      .where('stylistId', '=', visibleProfile)
+      .$if(hasRating, (query) => query.where('rating', '=', filters.rating));
+  }, 'sequenceNumber'),
+);
+
 export function listReviews(
   db: Database,
   viewer: Viewer,
   stylistId: string,
-  { rating, cursor }: ReviewListQuery,
+  { rating = 0, cursor }: ReviewListQuery,
 ): Promise<Page<Review>> {
-  const visibleProfile = db
-    .selectFrom('stylistProfiles')
-    .select('userId')
-    .where('userId', '=', stylistId)
-    .where(isProfileVisibleTo(viewer, stylistId));
-  let query = db
-    .selectFrom('reviews')
-    .innerJoin('users', 'users.id', 'clientId')
-    .select(['reviews.id', 'sequenceNumber', 'name', 'rating', 'text', 'reviews.createdAt'])
-    .where('stylistId', '=', visibleProfile);
-  if (rating) query = query.where('rating', '=', rating);
-
-  return fetchNewestPage(query, 'sequenceNumber', cursor, ({ name, ...review }) => ({
-    ...withIsoCreatedAt(review),
-    authorName: getFirstName(name),
+  const values = { stylistId, viewerId: viewer.id, viewerRole: viewer.role, rating, cursor };
+  return getReviewsQuery(rating > 0).fetchPage(db, values, (row) => ({
+    id: row.id,
+    authorName: getFirstName(row.name),
+    rating: row.rating,
+    text: row.text,
+    createdAt: row.createdAt.toISOString(),
   }));
 }

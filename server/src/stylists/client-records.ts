@@ -4,7 +4,8 @@ import type { Page } from '@hearthcut/core/schemas/common';
 import { sql } from 'kysely';
 import type { AppContext } from '../context';
 import type { Database } from '../database/connection';
-import { fetchNewestPage } from '../database/pagination';
+import { prepareNewestFirstQuery } from '../database/pagination';
+import type { Placeholders } from '../database/prepared-query';
 import { createNotFoundError } from '../database/rows';
 import { runInTransaction } from '../database/unit-of-work';
 
@@ -54,18 +55,23 @@ export function updateClientRecord(
   });
 }
 
+const clientRecordsQuery = prepareNewestFirstQuery(
+  (db: Database, { stylistId }: Placeholders<{ stylistId: string }>) =>
+    db
+      .selectFrom('clientRecords')
+      .innerJoin('users', 'users.id', 'clientId')
+      .select(['sequenceNumber', 'clientId', 'name', 'notes', 'isBlocked'])
+      .where('stylistId', '=', stylistId)
+      .where((eb) => eb('isBlocked', 'is', true).or('notes', '<>', '')),
+  'sequenceNumber',
+);
+
 export function listClientRecords(
   db: Database,
   stylistId: string,
   cursor: string | undefined,
 ): Promise<Page<ClientRecord>> {
-  const query = db
-    .selectFrom('clientRecords')
-    .innerJoin('users', 'users.id', 'clientId')
-    .select(['sequenceNumber', 'clientId', 'name', 'notes', 'isBlocked'])
-    .where('stylistId', '=', stylistId)
-    .where((eb) => eb('isBlocked', 'is', true).or('notes', '<>', ''));
-  return fetchNewestPage(query, 'sequenceNumber', cursor, (row) => ({
+  return clientRecordsQuery.fetchPage(db, { stylistId, cursor }, (row) => ({
     ...row,
     firstName: getFirstName(row.name),
   }));

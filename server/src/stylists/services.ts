@@ -1,32 +1,32 @@
 import { DomainError } from '@hearthcut/core/errors';
 import { LIMITS } from '@hearthcut/core/limits';
 import type { Service, ServiceInput, ServiceUpdate } from '@hearthcut/core/schemas/services';
-import { expressionBuilder } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { sql } from 'kysely';
 import { lockUser } from '../accounts/accounts';
 import type { AppContext } from '../context';
-import type { Database, Tables } from '../database/connection';
+import type { Database } from '../database/connection';
+import { prepareQuery, type Placeholders } from '../database/prepared-query';
 import { createNotFoundError } from '../database/rows';
 import { runInTransaction } from '../database/unit-of-work';
 
 const SERVICE_COLUMNS = ['id', 'category', 'name', 'priceCents', 'durationMin'] as const;
 
 /** A stylist's active services, as a column of a query on `stylistProfiles`. */
-export const servicesColumn = jsonArrayFrom(
-  expressionBuilder<Tables, 'stylistProfiles'>()
-    .selectFrom('services')
-    .select(SERVICE_COLUMNS)
-    .whereRef('stylistId', '=', 'stylistProfiles.userId')
-    .where('active', 'is', true)
-    .orderBy('services.sequenceNumber'),
-).as('services');
+export const servicesColumn = sql<Service[]>`to_json(array(select service from (
+  select id, category, name, price_cents as "priceCents", duration_min as "durationMin"
+  from services where stylist_id = stylist_profiles.user_id and active order by sequence_number
+) as service))`.as('services');
+
+const servicesQuery = prepareQuery((db, { stylistId }: Placeholders<{ stylistId: string }>) =>
+  db.selectFrom('stylistProfiles').select(servicesColumn).where('userId', '=', stylistId),
+);
 
 export async function listServices(db: Database, stylistId: string): Promise<Service[]> {
-  const { services } = await db
-    .selectFrom('stylistProfiles')
-    .select(servicesColumn)
-    .where('userId', '=', stylistId)
-    .executeTakeFirstOrThrow(createNotFoundError);
+  const { services } = await servicesQuery.executeTakeFirstOrThrow(
+    db,
+    { stylistId },
+    createNotFoundError,
+  );
   return services;
 }
 

@@ -2,32 +2,34 @@ import { calculateDistanceKm, type Point } from '@hearthcut/core/geo';
 import type { Licence } from '@hearthcut/core/schemas/stylist-settings';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Database, Tables } from '../database/connection';
+import { prepareQuery, type Operand, type Placeholders } from '../database/prepared-query';
 import { createNotFoundError } from '../database/rows';
 import type { UnitOfWork } from '../database/unit-of-work';
 import { toPhoto } from '../photos/photo-urls';
 
 export type StylistRow = Selectable<Tables['stylistProfiles']>;
 
+type StylistLookup = Placeholders<{ stylistId: string }>;
+
+const stylistQuery = prepareQuery((db, { stylistId }: StylistLookup) =>
+  db.selectFrom('stylistProfiles').selectAll().where('userId', '=', stylistId),
+);
+
+const stylistLockQuery = prepareQuery((db, { stylistId }: StylistLookup) =>
+  db.selectFrom('stylistProfiles').selectAll().where('userId', '=', stylistId).forNoKeyUpdate(),
+);
+
 export function getStylistRow(db: Database, stylistId: string): Promise<StylistRow> {
-  return db
-    .selectFrom('stylistProfiles')
-    .selectAll()
-    .where('userId', '=', stylistId)
-    .executeTakeFirstOrThrow(createNotFoundError);
+  return stylistQuery.executeTakeFirstOrThrow(db, { stylistId }, createNotFoundError);
 }
 
 /** Serialises changes to one stylist's calendar: the overlap constraint alone can deadlock. */
-export function lockStylist(work: UnitOfWork, stylistId: string): Promise<StylistRow> {
-  return work.db
-    .selectFrom('stylistProfiles')
-    .selectAll()
-    .where('userId', '=', stylistId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(createNotFoundError);
+export function lockStylist({ db }: UnitOfWork, stylistId: string): Promise<StylistRow> {
+  return stylistLockQuery.executeTakeFirstOrThrow(db, { stylistId }, createNotFoundError);
 }
 
 /** A block looks the same to the client as a stylist who is not approved. */
-export function isBookableBy(clientId: string): RawBuilder<boolean> {
+export function isBookableBy(clientId: Operand<string>): RawBuilder<boolean> {
   return sql<boolean>`(
     stylist_profiles.status = 'approved' and not exists (
       select from client_records
