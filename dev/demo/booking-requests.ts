@@ -90,7 +90,7 @@ export function scheduleRequest({ context, timeline }: Demo, plan: BookingPlan):
   }
   timeline.scheduleAction(requestedAt, async () => {
     if (isExactStart) await saveWorkingHours(context, stylist.id, 'allHours');
-    booking.id = await createBooking(context, client.id, randomUUID(), {
+    const created = await createBooking(context, { id: client.id, role: 'client' }, randomUUID(), {
       stylistId: stylist.id,
       items: items.map(({ id, forName }) => ({ serviceId: id, forName })),
       startAt: startAt.toISOString(),
@@ -100,6 +100,7 @@ export function scheduleRequest({ context, timeline }: Demo, plan: BookingPlan):
       patchTest: items.some((item) => item.category === 'colour') ? 'within_6_months' : null,
       expectedTotalCents: totalCents,
     });
+    booking.id = created.id;
     if (isExactStart) await saveWorkingHours(context, stylist.id, stylist.hours);
   });
   return booking;

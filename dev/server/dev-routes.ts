@@ -35,9 +35,12 @@ export function registerDevRoutes(
   clock: MovableClock,
 ): void {
   for (const { url, fileName, contentType } of PAGES) {
-    // Without helmet: the pages have inline scripts, and the app frames the card page in a browser.
-    app.get(url, { config, helmet: false }, async (_request, reply) =>
-      reply.type(contentType).send(await readFile(new URL(`pages/${fileName}`, import.meta.url))),
+    // The pages have inline scripts, and the app frames the card page in a browser.
+    app.get(url, { config }, async (_request, reply) =>
+      reply
+        .removeHeader('content-security-policy')
+        .type(contentType)
+        .send(await readFile(new URL(`pages/${fileName}`, import.meta.url))),
     );
   }
 

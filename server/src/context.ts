@@ -1,4 +1,6 @@
+import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import type { FindSession } from './accounts/session-lookup';
 import type { TokenCodec } from './accounts/token-codec';
 import type { Database } from './database/connection';
 import type { RateLimiter } from './http/rate-limiter';
@@ -10,7 +12,10 @@ import type { Settings } from './settings';
 export interface AppContext extends Required<Ports> {
   settings: Settings;
   logger: Logger;
+  /** For transactions; everything else uses `db`. */
+  pool: Pool;
   db: Database;
+  findSession: FindSession;
   tokenCodec: TokenCodec;
   rateLimiter: RateLimiter;
   publishEvent: PublishEvent;

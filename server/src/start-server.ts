@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import { createSessionFinder } from './accounts/session-lookup';
 import { createTokenCodec } from './accounts/token-codec';
 import type { AppContext } from './context';
 import { createDatabase, createPool } from './database/connection';
@@ -33,14 +34,20 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { settings, ports, logger = createLogger(settings.LOG_LEVEL) } = options;
   await migrateDatabase(settings.DATABASE_URL, logger);
 
-  const pool = createPool(settings.DATABASE_URL, logger, { max: settings.DATABASE_POOL_SIZE });
+  const pool = createPool(settings.DATABASE_URL, logger, {
+    max: settings.DATABASE_POOL_SIZE,
+    pipeline: true,
+  });
+  const db = createDatabase(pool);
   const eventHub = await startEventHub(settings, logger);
   const context: AppContext = {
     ...ports,
     geocoder: ports.geocoder ?? createGazetteer(pool),
     settings,
     logger,
-    db: createDatabase(pool),
+    pool,
+    db,
+    findSession: createSessionFinder(db),
     tokenCodec: createTokenCodec(settings.SIGNING_SECRET),
     rateLimiter: createRateLimiter(pool, settings),
     publishEvent: eventHub.publishEvent,

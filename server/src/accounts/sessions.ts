@@ -4,16 +4,11 @@ import type { Role, TokenPair } from '@hearthcut/core/schemas/accounts';
 import { randomBytes } from 'node:crypto';
 import type { AppContext } from '../context';
 import { runInTransaction, type QueryScope } from '../database/unit-of-work';
+import type { SessionIdentity } from './session-lookup';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 const REFRESH_TOKEN_LIFETIME_MS = 90 * DAY_MS;
 const REFRESH_RETRY_WINDOW_MS = MINUTE_MS;
-
-interface SessionIdentity {
-  id: string;
-  userId: string;
-  role: Role | null;
-}
 
 /** One sign-in on one device. */
 export interface Session extends SessionIdentity {
@@ -109,13 +104,7 @@ export async function authenticateToken(context: AppContext, token: string): Pro
   const tokenExpiresAt = new Date(claims.exp * SECOND_MS);
   if (tokenExpiresAt <= context.clock.now()) throw new DomainError('unauthenticated');
 
-  const session = await context.db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['sessions.id', 'userId', 'role'])
-    .where('sessions.id', '=', claims.sid)
-    .where('deletedAt', 'is', null)
-    .executeTakeFirst();
+  const session = await context.findSession(claims.sid);
   if (!session) throw new DomainError('unauthenticated');
   return { ...session, tokenExpiresAt };
 }

@@ -47,8 +47,8 @@ export function waiveDebt(
     if (booking.dueCents === 0) throw new DomainError('nothing_due');
     await assertNoPendingPayment(work.db, bookingId);
 
-    await updateBooking(work, bookingId, { isWaived: true });
-    await recordTimelineEvent(work, bookingId, { type: 'waived', actor: 'admin', reason });
+    updateBooking(work, bookingId, { isWaived: true });
+    recordTimelineEvent(work, bookingId, { type: 'waived', actor: 'admin', reason });
     await closeBookingDisputes(work, booking, { outcome: 'waived', resolution: reason });
     await logAdminAction(work, {
       type: 'waive_debt',
@@ -64,8 +64,8 @@ export function waiveDebt(
       title: 'Charge waived',
       body: `Nothing will be charged for booking ${booking.ref}.`,
     };
-    await notifyParty(work, booking, 'client', notification);
-    await notifyParty(work, booking, 'stylist', notification);
+    notifyParty(work, booking, 'client', notification);
+    notifyParty(work, booking, 'stylist', notification);
   });
 }
 
@@ -80,7 +80,7 @@ export function settleBooking(
     if (booking.status === status) return;
     await assertNoPendingPayment(work.db, bookingId);
 
-    await applyTransition(work, booking, `settle_${status}`, 'admin', reason);
+    applyTransition(work, booking, `settle_${status}`, 'admin', reason);
     await closeBookingDisputes(work, booking, { outcome: `settled_${status}`, resolution: reason });
     await logAdminAction(work, { type: `settle_${status}`, adminId: admin.id, bookingId, reason });
   });

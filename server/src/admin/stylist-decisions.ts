@@ -69,13 +69,15 @@ export function decideStylistStatus(
     if (stylist.status === status) return;
 
     const { type, changes } = getDecisionEffect(stylist, status);
-    await work.db
-      .updateTable('stylistProfiles')
-      .set({ ...changes, rejectReason: status === 'approved' ? null : reason })
-      .where('userId', '=', stylistId)
-      .execute();
+    work.defer(
+      work.db
+        .updateTable('stylistProfiles')
+        .set({ ...changes, rejectReason: status === 'approved' ? null : reason })
+        .where('userId', '=', stylistId)
+        .execute(),
+    );
     if (status === 'suspended') await applySuspensionToBookings(work, stylistId);
     await logAdminAction(work, { type, adminId, subjectId: stylistId, reason });
-    await notifyUser(work, stylistId, NOTIFICATIONS[type]);
+    notifyUser(work, stylistId, NOTIFICATIONS[type]);
   });
 }

@@ -41,9 +41,9 @@ export async function applySuspensionToBookings(
     if (isUnderWay(booking)) {
       await escalateBooking(work, booking, 'suspension');
     } else if (isRequestOverdue(booking, work.now)) {
-      await applyTransition(work, booking, 'expire', 'system');
+      applyTransition(work, booking, 'expire', 'system');
     } else {
-      await applyTransition(work, booking, 'settle_cancelled', 'admin', 'Stylist suspended.');
+      applyTransition(work, booking, 'settle_cancelled', 'admin', 'Stylist suspended.');
     }
   }
 }

@@ -53,27 +53,27 @@ const CLEARED_PLANS: BookingChanges = {
 };
 
 /** The only writer of a booking's status. The caller holds the booking's lock. */
-export async function applyTransition(
+export function applyTransition(
   work: UnitOfWork,
   booking: BookingRow,
   name: TransitionName,
   actor: Actor,
   reason: string | null = null,
-): Promise<void> {
+): void {
   const { db, now } = work;
   assertTransitionAllowed(name, booking, actor, now);
 
   const status = TRANSITIONS[name].to;
-  await updateBooking(work, booking.id, {
+  updateBooking(work, booking.id, {
     status,
     closedAt: hasStatus({ status }, ACTIVE_STATUSES) ? null : now,
     ...(status !== 'confirmed' && CLEARED_PLANS),
     ...getTransitionChanges(booking, name, actor, reason, now),
   });
   if (booking.status === 'on_the_way') {
-    await db.deleteFrom('locationPings').where('bookingId', '=', booking.id).execute();
+    work.defer(db.deleteFrom('locationPings').where('bookingId', '=', booking.id).execute());
   }
-  await recordTimelineEvent(work, booking.id, { type: status, actor, reason });
+  recordTimelineEvent(work, booking.id, { type: status, actor, reason });
   work.publishEvent([booking.clientId, booking.stylistId], 'booking:status', {
     bookingId: booking.id,
     status,
@@ -82,7 +82,6 @@ export async function applyTransition(
   const notice = describeTransition(booking, name, actor);
   for (const role of partyRoleSchema.options) {
     const body = notice?.[role];
-    if (body)
-      await notifyParty(work, booking, role, { kind: notice.kind, title: notice.title, body });
+    if (body) notifyParty(work, booking, role, { kind: notice.kind, title: notice.title, body });
   }
 }

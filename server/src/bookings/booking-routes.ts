@@ -26,10 +26,8 @@ export function registerBookingRoutes(app: App, context: AppContext): void {
       body: bookingInputSchema,
       response: { 200: bookingSchema },
     },
-    handler: async ({ party, headers, body }) => {
-      const bookingId = await createBooking(context, party.id, headers['idempotency-key'], body);
-      return getBooking(createQueryScope(context), party, bookingId);
-    },
+    handler: ({ party, headers, body }) =>
+      createBooking(context, party, headers['idempotency-key'], body),
   });
 
   app.get('/bookings/:id', {

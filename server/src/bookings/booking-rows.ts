@@ -121,12 +121,8 @@ export async function lockBookingWithStylist(
   return { stylist, booking };
 }
 
-export async function updateBooking(
-  work: UnitOfWork,
-  bookingId: string,
-  changes: BookingChanges,
-): Promise<void> {
-  await work.db.updateTable('bookings').set(changes).where('id', '=', bookingId).execute();
+export function updateBooking(work: UnitOfWork, bookingId: string, changes: BookingChanges): void {
+  work.defer(work.db.updateTable('bookings').set(changes).where('id', '=', bookingId).execute());
 }
 
 export function publishBookingChange(work: UnitOfWork, booking: BookingIdentity): void {

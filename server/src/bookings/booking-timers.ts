@@ -15,7 +15,7 @@ interface BookingTimer {
   /** Matches a partial index on `bookings`. */
   isDue(now: Date): RawBuilder<boolean>;
   /** Must make `isDue` false, which is what makes the timer run once. */
-  apply(work: UnitOfWork, booking: BookingRow): Promise<void>;
+  apply(work: UnitOfWork, booking: BookingRow): Promise<void> | void;
 }
 
 const requestExpiry: BookingTimer = {
@@ -25,11 +25,11 @@ const requestExpiry: BookingTimer = {
 
 const visitNotice: BookingTimer = {
   isDue: (now) => sql`visit_notice_due_at <= ${now}`,
-  apply: async (work, booking) => {
-    await updateBooking(work, booking.id, { visitNoticeDueAt: null });
+  apply: (work, booking) => {
+    updateBooking(work, booking.id, { visitNoticeDueAt: null });
     // After an outage the start may already have passed.
     if (work.now < booking.startAt)
-      await notifyParty(work, booking, 'client', describeVisitNotice(booking));
+      notifyParty(work, booking, 'client', describeVisitNotice(booking));
   },
 };
 
@@ -38,9 +38,9 @@ const paymentReminder: BookingTimer = {
     status = 'completed' and due_cents > 0 and reminder_sent_at is null
     and closed_at <= ${addMilliseconds(now, -REMINDER_DELAY_MS)}
     and not exists (select from payments where booking_id = bookings.id and status = 'pending')`,
-  apply: async (work, booking) => {
-    await updateBooking(work, booking.id, { reminderSentAt: work.now });
-    await notifyParty(work, booking, 'client', describePaymentReminder(booking));
+  apply: (work, booking) => {
+    updateBooking(work, booking.id, { reminderSentAt: work.now });
+    notifyParty(work, booking, 'client', describePaymentReminder(booking));
   },
 };
 

@@ -31,7 +31,7 @@ export async function changeStatus(
     const feeCents = name === 'cancel' ? quoteCancelFee(booking, party.role, work.now) : 0;
     if (feeCents !== expectedFeeCents) throw new DomainError('fee_changed');
 
-    await applyTransition(work, booking, name, party.role, reason || null);
+    applyTransition(work, booking, name, party.role, reason || null);
     if (feeCents === 0) return null;
     // Stored with the cancellation, so that the sweep completes the charge after a crash.
     const cancelledBooking = await lockBooking(work, party, bookingId);
@@ -47,6 +47,6 @@ export function reportNoShow(context: AppContext, client: Party, bookingId: stri
   return runInTransaction(context, async (work) => {
     const booking = await lockBooking(work, client, bookingId);
     if (booking.status === 'cancelled' && booking.isNoShow) return;
-    await applyTransition(work, booking, 'report_no_show', client.role, 'The stylist didn’t come.');
+    applyTransition(work, booking, 'report_no_show', client.role, 'The stylist didn’t come.');
   });
 }

@@ -44,9 +44,9 @@ function announceToOtherParty(
   booking: BookingRow,
   party: Party,
   notification: Notification,
-): Promise<void> {
+): void {
   publishBookingChange(work, booking);
-  return notifyParty(work, booking, getOtherRole(party.role), notification);
+  notifyParty(work, booking, getOtherRole(party.role), notification);
 }
 
 /** A proposal holds no time: the booking keeps its slot until the other party accepts. */
@@ -69,9 +69,9 @@ export function proposeMove(
     if (isRepeat) return;
 
     await assertMoveFits(work, booking, startAt);
-    await updateBooking(work, bookingId, { moveStartAt: startAt, moveProposedBy: party.role });
+    updateBooking(work, bookingId, { moveStartAt: startAt, moveProposedBy: party.role });
     const labels = getVisitLabels({ ...booking, startAt });
-    await announceToOtherParty(work, booking, party, {
+    announceToOtherParty(work, booking, party, {
       kind: 'move_proposed',
       title: 'New time proposed',
       body: `${labels[party.role]} would like to move the visit to ${labels.time}.`,
@@ -97,7 +97,7 @@ export function acceptMove(
     await assertMoveFits(work, booking, startAt);
 
     const expiryForNewStart = getRequestExpiry(booking.createdAt, startAt);
-    await updateBooking(work, bookingId, {
+    updateBooking(work, bookingId, {
       ...getBookingTimes(startAt, sumDurations(booking.items)),
       ...NO_PROPOSAL,
       // A move can bring a request's expiry forward, never put it back.
@@ -105,13 +105,13 @@ export function acceptMove(
       visitNoticeDueAt: booking.acceptedAt && getVisitNoticeTime(startAt, work.now),
       escalatedAt: null,
     });
-    await recordTimelineEvent(work, bookingId, {
+    recordTimelineEvent(work, bookingId, {
       type: 'moved',
       actor: party.role,
       reason: `From ${getVisitLabels(booking).time}`,
     });
     const labels = getVisitLabels({ ...booking, startAt });
-    await announceToOtherParty(work, booking, party, {
+    announceToOtherParty(work, booking, party, {
       kind: 'move_accepted',
       title: 'Visit moved',
       body: `${labels[party.role]} agreed to ${labels.time}.`,
@@ -124,9 +124,9 @@ export function declineMove(context: AppContext, party: Party, bookingId: string
   return runInTransaction(context, async (work) => {
     const booking = await lockBooking(work, party, bookingId);
     if (!booking.moveStartAt) return;
-    await updateBooking(work, bookingId, NO_PROPOSAL);
+    updateBooking(work, bookingId, NO_PROPOSAL);
     const labels = getVisitLabels(booking);
-    await announceToOtherParty(work, booking, party, {
+    announceToOtherParty(work, booking, party, {
       kind: 'move_declined',
       title: 'The time stays the same',
       body: `${labels[party.role]} is keeping the visit on ${labels.time}.`,

@@ -3,15 +3,17 @@ import type { Database } from '../database/connection';
 import { withIsoCreatedAt } from '../database/rows';
 import type { UnitOfWork } from '../database/unit-of-work';
 
-export async function recordTimelineEvent(
+export function recordTimelineEvent(
   work: UnitOfWork,
   bookingId: string,
   event: Omit<TimelineEvent, 'createdAt'>,
-): Promise<void> {
-  await work.db
-    .insertInto('bookingEvents')
-    .values({ ...event, bookingId, createdAt: work.now })
-    .execute();
+): void {
+  work.defer(
+    work.db
+      .insertInto('bookingEvents')
+      .values({ ...event, bookingId, createdAt: work.now })
+      .execute(),
+  );
 }
 
 /** The request itself is not stored as an event, since the booking's row records it. */

@@ -2,7 +2,6 @@ import { memoize } from '@hearthcut/core/memoize';
 import { hash } from 'node:crypto';
 import pg from 'pg';
 import { parseJsonWithCamelCaseKeys, toCamelCase } from './naming';
-import { isDatabaseOutage } from './outage';
 
 type Row = Record<string, unknown>;
 
@@ -50,7 +49,7 @@ const getRowMapper = memoize((columnList: string) => {
 
 /** Names each statement, so that PostgreSQL plans it once for each connection. */
 export function withPreparedStatements(client: pg.PoolClient): StatementClient {
-  let isBroken = false;
+  let hasStaleStatement = false;
   return {
     async query(text, values) {
       try {
@@ -61,10 +60,10 @@ export function withPreparedStatements(client: pg.PoolClient): StatementClient {
         return { command, rowCount, rows: rows.map(toRow) };
       } catch (thrown) {
         const error = thrown as pg.DatabaseError;
-        isBroken ||= isDatabaseOutage(error) || error.code === STALE_STATEMENT_CODE;
+        hasStaleStatement ||= error.code === STALE_STATEMENT_CODE;
         throw error;
       }
     },
-    release: (shouldDiscard) => client.release(shouldDiscard || isBroken),
+    release: (shouldDiscard) => client.release(shouldDiscard || hasStaleStatement),
   };
 }

@@ -1,6 +1,7 @@
 import type { AppContext } from '../context';
 import type { PublishEvent } from '../realtime/event-hub';
 import type { Database } from './connection';
+import { runPipelinedTransaction, type Transaction } from './transaction';
 
 /** A database handle and the instant at which its queries are evaluated. */
 export interface QueryScope {
@@ -9,7 +10,7 @@ export interface QueryScope {
 }
 
 /** One transaction at one instant. It has no adapters, so no lock is held across a vendor call. */
-export interface UnitOfWork extends QueryScope {
+export interface UnitOfWork extends QueryScope, Transaction {
   /** Queues a socket event, which is sent only if the transaction commits. */
   publishEvent: PublishEvent;
 }
@@ -25,9 +26,9 @@ export async function runInTransaction<Result>(
 ): Promise<Result> {
   const events: Parameters<PublishEvent>[] = [];
   const publishEvent: PublishEvent = (...event) => void events.push(event);
-  const result = await context.db
-    .transaction()
-    .execute((db) => operation({ db, now: context.clock.now(), publishEvent }));
+  const result = await runPipelinedTransaction(context.pool, ({ db, defer }) =>
+    operation({ db, defer, now: context.clock.now(), publishEvent }),
+  );
   for (const event of events) context.publishEvent(...event);
   return result;
 }

@@ -32,7 +32,7 @@ async function closeDispute(
   work.publishEvent([getPartyId(booking, reporterRole)], 'booking:changed', {
     bookingId: booking.id,
   });
-  await notifyParty(work, booking, reporterRole, {
+  notifyParty(work, booking, reporterRole, {
     kind: 'dispute_closed',
     title: 'We’ve answered your report',
     body: `Open booking ${booking.ref} to read our reply.`,

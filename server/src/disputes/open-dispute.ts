@@ -56,6 +56,6 @@ export async function escalateBooking(
   booking: BookingRow,
   kind: keyof typeof ESCALATION_TEXTS,
 ): Promise<void> {
-  await updateBooking(work, booking.id, { escalatedAt: work.now });
+  updateBooking(work, booking.id, { escalatedAt: work.now });
   await openDispute(work, booking, { kind, reporterRole: null, text: ESCALATION_TEXTS[kind] });
 }

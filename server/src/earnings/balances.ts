@@ -12,16 +12,14 @@ type BalanceRow = Selectable<Tables['stylistBalances']> & { name: string; photoI
 
 const owedKeySchema = z.tuple([z.int(), idSchema]);
 
-export async function addToEarnings(
-  work: UnitOfWork,
-  stylistId: string,
-  amountCents: number,
-): Promise<void> {
-  await work.db
-    .updateTable('stylistBalances')
-    .set((eb) => ({ earnedCents: eb('earnedCents', '+', amountCents) }))
-    .where('stylistId', '=', stylistId)
-    .execute();
+export function addToEarnings(work: UnitOfWork, stylistId: string, amountCents: number): void {
+  work.defer(
+    work.db
+      .updateTable('stylistBalances')
+      .set((eb) => ({ earnedCents: eb('earnedCents', '+', amountCents) }))
+      .where('stylistId', '=', stylistId)
+      .execute(),
+  );
 }
 
 function selectBalances(

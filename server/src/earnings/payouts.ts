@@ -58,11 +58,13 @@ export function recordPayout(context: AppContext, record: PayoutRecord): Promise
     if (amountCents > balance.owedCents)
       throw createFieldError('amountCents', 'payout_exceeds_balance');
 
-    await db
-      .updateTable('stylistBalances')
-      .set({ paidOutCents: balance.paidOutCents + amountCents, lastPayoutAt: now })
-      .where('stylistId', '=', stylistId)
-      .execute();
+    work.defer(
+      db
+        .updateTable('stylistBalances')
+        .set({ paidOutCents: balance.paidOutCents + amountCents, lastPayoutAt: now })
+        .where('stylistId', '=', stylistId)
+        .execute(),
+    );
     const payout = await db
       .insertInto('payouts')
       .values({ ...record, createdAt: now })
@@ -74,7 +76,7 @@ export function recordPayout(context: AppContext, record: PayoutRecord): Promise
       subjectId: stylistId,
       amountCents,
     });
-    await notifyUser(work, stylistId, {
+    notifyUser(work, stylistId, {
       kind: 'payout',
       title: 'Payout sent',
       body: `Hearthcut has paid you ${formatShortMoney(amountCents, context.settings.CURRENCY)}.`,

@@ -1,17 +1,11 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import { MINUTE_MS } from '@hearthcut/core/durations';
 import { LIMITS } from '@hearthcut/core/limits';
 import { SERVER_TIME_HEADER } from '@hearthcut/core/schemas/common';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { randomUUID } from 'node:crypto';
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import type { AppContext } from '../context';
@@ -19,6 +13,8 @@ import { createNotFoundError } from '../database/rows';
 import { enforceAccessRules } from './access';
 import { drainConnectionsOnClose } from './connection-draining';
 import { sendErrorReply, sendProtocolErrorReply } from './error-replies';
+import { SingleLineLogController } from './request-log';
+import { compileSerializer, compileValidator } from './schema-compilers';
 
 export type App = FastifyInstance<
   Server,
@@ -30,6 +26,14 @@ export type App = FastifyInstance<
 
 const MAX_JSON_BODY_BYTES = 64 * 1024;
 const REQUEST_ID_HEADER = 'x-request-id';
+
+/** No reply is a page, so a browser must not run, frame or reinterpret one. */
+const SECURITY_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
 
 /** Many HTTP clients send a JSON content type with every POST, with or without a body. */
 function acceptEmptyJsonBodies(app: App): void {
@@ -46,6 +50,7 @@ export async function createApp(context: AppContext): Promise<App> {
   const { settings } = context;
   const app = Fastify({
     loggerInstance: context.logger as FastifyBaseLogger,
+    logController: new SingleLineLogController(),
     genReqId: () => randomUUID(),
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
     bodyLimit: MAX_JSON_BODY_BYTES,
@@ -58,20 +63,21 @@ export async function createApp(context: AppContext): Promise<App> {
 
   drainConnectionsOnClose(app);
   acceptEmptyJsonBodies(app);
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setValidatorCompiler(compileValidator);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(sendErrorReply);
   app.setNotFoundHandler(() => {
     throw createNotFoundError();
   });
 
-  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
-  await app.register(cors, {
-    origin: settings.CORS_ORIGINS,
-    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: [SERVER_TIME_HEADER, REQUEST_ID_HEADER, 'content-disposition', 'retry-after'],
-    maxAge: 7200,
-  });
+  if (settings.CORS_ORIGINS.length > 0) {
+    await app.register(cors, {
+      origin: settings.CORS_ORIGINS,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      exposedHeaders: [SERVER_TIME_HEADER, REQUEST_ID_HEADER, 'content-disposition', 'retry-after'],
+      maxAge: 7200,
+    });
+  }
   await app.register(multipart, { limits: { fileSize: LIMITS.maxPhotoBytes, files: 1, parts: 5 } });
   await app.register(swagger, {
     openapi: {
@@ -83,11 +89,10 @@ export async function createApp(context: AppContext): Promise<App> {
   });
 
   app.addHook('onRequest', (request, reply, done) => {
-    reply.headers({
-      [REQUEST_ID_HEADER]: request.id,
-      [SERVER_TIME_HEADER]: context.clock.now().toISOString(),
-      'cache-control': 'no-store',
-    });
+    reply
+      .headers(SECURITY_HEADERS)
+      .header(REQUEST_ID_HEADER, request.id)
+      .header(SERVER_TIME_HEADER, context.clock.now().toISOString());
     done();
   });
   enforceAccessRules(app, context);

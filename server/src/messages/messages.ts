@@ -15,31 +15,33 @@ import { withIsoCreatedAt } from '../database/rows';
 import { runInTransaction, type UnitOfWork } from '../database/unit-of-work';
 import { notifyParty } from '../notifications/notify';
 
-async function announceMessage(
+function announceMessage(
   work: UnitOfWork,
   booking: BookingRow,
   sender: Party,
   lastMessageNumber: number,
-): Promise<void> {
+): void {
   const bookingId = booking.id;
   const recipientRole = getOtherRole(sender.role);
   const recipientId = getPartyId(booking, recipientRole);
-  await work.db
-    .insertInto('conversations')
-    .values([
-      { bookingId, lastMessageNumber, userId: sender.id, unreadCount: 0 },
-      { bookingId, lastMessageNumber, userId: recipientId, unreadCount: 1 },
-    ])
-    .onConflict((conflict) =>
-      conflict.columns(['bookingId', 'userId']).doUpdateSet({
-        lastMessageNumber,
-        unreadCount: sql`conversations.unread_count + excluded.unread_count`,
-      }),
-    )
-    .execute();
+  work.defer(
+    work.db
+      .insertInto('conversations')
+      .values([
+        { bookingId, lastMessageNumber, userId: sender.id, unreadCount: 0 },
+        { bookingId, lastMessageNumber, userId: recipientId, unreadCount: 1 },
+      ])
+      .onConflict((conflict) =>
+        conflict.columns(['bookingId', 'userId']).doUpdateSet({
+          lastMessageNumber,
+          unreadCount: sql`conversations.unread_count + excluded.unread_count`,
+        }),
+      )
+      .execute(),
+  );
 
   work.publishEvent([sender.id, recipientId], 'message:new', { bookingId });
-  await notifyParty(work, booking, recipientRole, {
+  notifyParty(work, booking, recipientRole, {
     kind: 'message',
     title: 'New message',
     body: `${getFirstName(booking[sender.role].name)} sent you a message.`,
@@ -73,7 +75,7 @@ export async function sendMessage(
       .values({ id, text, bookingId, senderRole: sender.role, createdAt: now })
       .returningAll()
       .executeTakeFirstOrThrow();
-    await announceMessage(work, booking, sender, message.sequenceNumber);
+    announceMessage(work, booking, sender, message.sequenceNumber);
     return withIsoCreatedAt(message);
   });
 }

@@ -1,26 +1,49 @@
 import type { PartyRole } from '@hearthcut/core/schemas/accounts';
 import type { PushMessage } from '@hearthcut/core/schemas/notifications';
+import type { Selectable } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import { getPartyId, type BookingIdentity } from '../bookings/parties';
+import type { Tables } from '../database/connection';
+import { prepareQuery, type Placeholders } from '../database/prepared-query';
 import type { UnitOfWork } from '../database/unit-of-work';
 import { enqueueJob } from '../jobs/job-queue';
 
 /** Shown on lock screens, so it never quotes text that a user typed, which may hold an address. */
 export type Notification = Omit<PushMessage, 'userId'>;
 
+type NotificationRow = Omit<Selectable<Tables['notifications']>, 'sequenceNumber'>;
+
+const insertNotificationQuery = prepareQuery(
+  (
+    db,
+    { id, userId, bookingId, kind, title, body, isRead, createdAt }: Placeholders<NotificationRow>,
+  ) =>
+    db
+      .insertInto('notifications')
+      .values({ id, userId, bookingId, kind, title, body, isRead, createdAt }),
+);
+
 /** Adds the notification to the user's inbox and queues its push. */
-export async function notifyUser(
+export function notifyUser(
   work: UnitOfWork,
   userId: string,
-  notification: Notification,
-): Promise<void> {
-  const { kind } = notification;
-  const { id } = await work.db
-    .insertInto('notifications')
-    // Messages have an unread count of their own.
-    .values({ ...notification, userId, isRead: kind === 'message', createdAt: work.now })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  await enqueueJob(work, 'deliver_push', { notificationId: id });
+  { kind, title, body, bookingId }: Notification,
+): void {
+  const id = randomUUID();
+  // Messages have an unread count of their own.
+  const isRead = kind === 'message';
+  const row = {
+    id,
+    userId,
+    bookingId: bookingId ?? null,
+    kind,
+    title,
+    body,
+    isRead,
+    createdAt: work.now,
+  };
+  work.defer(insertNotificationQuery.execute(work.db, row));
+  enqueueJob(work, 'deliver_push', { notificationId: id });
   work.publishEvent([userId], 'notification:new', { kind });
 }
 
@@ -29,8 +52,8 @@ export function notifyParty(
   booking: BookingIdentity,
   role: PartyRole,
   notification: Notification,
-): Promise<void> {
-  return notifyUser(work, getPartyId(booking, role), { ...notification, bookingId: booking.id });
+): void {
+  notifyUser(work, getPartyId(booking, role), { ...notification, bookingId: booking.id });
 }
 
 export async function notifyAdmins(work: UnitOfWork, notification: Notification): Promise<void> {
@@ -39,5 +62,5 @@ export async function notifyAdmins(work: UnitOfWork, notification: Notification)
     .select('id')
     .where((eb) => eb.ref('isAdmin'))
     .execute();
-  for (const admin of admins) await notifyUser(work, admin.id, notification);
+  for (const admin of admins) notifyUser(work, admin.id, notification);
 }

@@ -1,8 +1,10 @@
 import type { Device } from '@hearthcut/core/schemas/notifications';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { lockUser } from '../accounts/accounts';
 import type { Session } from '../accounts/sessions';
 import { attemptAdapterCall, callAdapterOrThrow } from '../adapter-calls';
 import type { AppContext } from '../context';
+import { prepareQuery, type Placeholders } from '../database/prepared-query';
 import { runInTransaction } from '../database/unit-of-work';
 
 /** A token belongs to the latest sign-in that registered it, and is dropped with that sign-in. */
@@ -14,33 +16,43 @@ export async function registerDevice(
   const sessionId = session.id;
   await runInTransaction(context, async (work) => {
     await lockUser(work, session.userId);
-    await work.db.deleteFrom('devices').where('sessionId', '=', sessionId).execute();
-    await work.db
-      .insertInto('devices')
-      .values({ ...device, sessionId })
-      .onConflict((conflict) => conflict.column('token').doUpdateSet({ sessionId }))
-      .execute();
+    work.defer(work.db.deleteFrom('devices').where('sessionId', '=', sessionId).execute());
+    work.defer(
+      work.db
+        .insertInto('devices')
+        .values({ ...device, sessionId })
+        .onConflict((conflict) => conflict.column('token').doUpdateSet({ sessionId }))
+        .execute(),
+    );
   });
   await callAdapterOrThrow(context, 'registerDevice', 'temporarily_unavailable', () =>
     context.notifier.registerDevice(session.userId, device),
   );
 }
 
-export async function deliverPush(context: AppContext, notificationId: string): Promise<void> {
-  const notification = await context.db
-    .selectFrom('notifications')
-    .select(['userId', 'kind', 'bookingId', 'title', 'body'])
-    .where('id', '=', notificationId)
-    .executeTakeFirst();
-  // Account deletion removes notifications.
-  if (!notification) return;
+const deliveryQuery = prepareQuery(
+  (db, { notificationId }: Placeholders<{ notificationId: string }>) =>
+    db
+      .selectFrom('notifications')
+      .select(['userId', 'kind', 'bookingId', 'title', 'body'])
+      .select((eb) =>
+        jsonArrayFrom(
+          eb
+            .selectFrom('devices')
+            .innerJoin('sessions', 'sessions.id', 'sessionId')
+            .select(['token', 'platform'])
+            .whereRef('sessions.userId', '=', 'notifications.userId'),
+        ).as('devices'),
+      )
+      .where('id', '=', notificationId),
+);
 
-  const devices = await context.db
-    .selectFrom('devices')
-    .innerJoin('sessions', 'sessions.id', 'sessionId')
-    .select(['token', 'platform'])
-    .where('userId', '=', notification.userId)
-    .execute();
+export async function deliverPush(context: AppContext, notificationId: string): Promise<void> {
+  const delivery = await deliveryQuery.executeTakeFirst(context.db, { notificationId });
+  // Account deletion removes notifications.
+  if (!delivery) return;
+
+  const { devices, ...notification } = delivery;
   const message = { ...notification, bookingId: notification.bookingId ?? undefined };
   const outcome = await attemptAdapterCall(context, 'send', () =>
     context.notifier.send(message.userId, message, devices),

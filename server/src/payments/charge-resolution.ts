@@ -24,15 +24,11 @@ export function toPayResult({
   return { status: status === 'refunded' ? 'settled' : status, reason: failureReason ?? undefined };
 }
 
-async function markBookingPaid(
-  work: UnitOfWork,
-  booking: BookingRow,
-  payment: PaymentRow,
-): Promise<void> {
-  await updateBooking(work, booking.id, { paymentState: 'paid', paidAt: work.now });
-  await addToEarnings(work, booking.stylistId, payment.stylistShareCents);
+function markBookingPaid(work: UnitOfWork, booking: BookingRow, payment: PaymentRow): void {
+  updateBooking(work, booking.id, { paymentState: 'paid', paidAt: work.now });
+  addToEarnings(work, booking.stylistId, payment.stylistShareCents);
   const share = formatShortMoney(payment.stylistShareCents, booking.currency);
-  await notifyParty(work, booking, 'stylist', {
+  notifyParty(work, booking, 'stylist', {
     kind: 'payment_received',
     title: `You earned ${share}`,
     body: `${getFirstName(booking.client.name)} has paid for booking ${booking.ref}.`,
@@ -61,8 +57,8 @@ function recordChargeResult(
       providerTxnId: result.status === 'settled' ? result.transactionId : null,
       failureReason: result.status === 'failed' ? result.reason : null,
     };
-    await db.updateTable('payments').set(outcome).where('id', '=', paymentId).execute();
-    if (result.status === 'settled') await markBookingPaid(work, booking, payment);
+    work.defer(db.updateTable('payments').set(outcome).where('id', '=', paymentId).execute());
+    if (result.status === 'settled') markBookingPaid(work, booking, payment);
     publishBookingChange(work, booking);
     return toPayResult(outcome);
   });

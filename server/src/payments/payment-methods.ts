@@ -21,14 +21,16 @@ export function listPaymentMethods(db: Database, clientId: string): Promise<Paym
     .execute();
 }
 
+export function createUnknownCardError(): DomainError {
+  return createFieldError('paymentMethodId', 'not_found', 'Choose a saved card.');
+}
+
 export function getOwnedCard(db: Database, clientId: string, cardId: string): Promise<CardRow> {
   return db
     .selectFrom('paymentMethods')
     .selectAll()
     .where((eb) => eb.and({ id: cardId, clientId }))
-    .executeTakeFirstOrThrow(() =>
-      createFieldError('paymentMethodId', 'not_found', 'Choose a saved card.'),
-    );
+    .executeTakeFirstOrThrow(createUnknownCardError);
 }
 
 /** Two statements, because the unique index on the default card is checked row by row. */
@@ -84,7 +86,7 @@ export function removePaymentMethod(
     const newestCard = (await listPaymentMethods(db, clientId)).at(-1);
     if (!newestCard) await assertNoCardNeeded(db, clientId);
     else if (card.isDefault) await markDefault(db, clientId, newestCard.id);
-    await enqueueJob(work, 'remove_card', { cardToken: card.providerToken });
+    enqueueJob(work, 'remove_card', { cardToken: card.providerToken });
   });
 }
 

@@ -19,19 +19,15 @@ import { getAbandonedTransferCutoff } from './charge-resolution';
 
 export type RefundRow = Selectable<Tables['refunds']>;
 
-async function notifyPartiesOfRefund(
-  work: UnitOfWork,
-  booking: BookingRow,
-  refund: RefundRow,
-): Promise<void> {
+function notifyPartiesOfRefund(work: UnitOfWork, booking: BookingRow, refund: RefundRow): void {
   const amount = formatShortMoney(refund.amountCents, booking.currency);
   const share = formatShortMoney(refund.stylistShareCents, booking.currency);
-  await notifyParty(work, booking, 'client', {
+  notifyParty(work, booking, 'client', {
     kind: 'refund',
     title: 'Refund issued',
     body: `${amount} for booking ${booking.ref} is going back to your card.`,
   });
-  await notifyParty(work, booking, 'stylist', {
+  notifyParty(work, booking, 'stylist', {
     kind: 'refund',
     title: 'Refund issued',
     body: `${amount} of booking ${booking.ref} was refunded, ${share} of it from your earnings.`,
@@ -56,13 +52,13 @@ async function applySettledRefund(
     )
     .returning('id')
     .executeTakeFirst();
-  await updateBooking(work, booking.id, {
+  updateBooking(work, booking.id, {
     paymentState: fullyRefundedPayment ? 'refunded' : 'partially_refunded',
   });
-  await addToEarnings(work, booking.stylistId, -refund.stylistShareCents);
+  addToEarnings(work, booking.stylistId, -refund.stylistShareCents);
   await closeBookingDisputes(work, booking, { outcome: 'refunded', resolution: refund.reason });
   publishBookingChange(work, booking);
-  await notifyPartiesOfRefund(work, booking, refund);
+  notifyPartiesOfRefund(work, booking, refund);
 }
 
 function recordRefundResult(

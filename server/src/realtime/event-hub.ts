@@ -14,7 +14,7 @@ import type { Settings } from '../settings';
 export type SocketServer = Server<
   ClientToServerEvents,
   DefaultEventsMap,
-  DefaultEventsMap,
+  { relay: (events: UserEvent[]) => void },
   Session
 >;
 
@@ -26,6 +26,8 @@ export type PublishEvent = <Name extends keyof ServerEventPayloads>(
   payload: ServerEventPayloads[Name],
 ) => void;
 
+type UserEvent = [userIds: string[], name: string, payload: object];
+
 export interface EventHub {
   io: SocketServer;
   publishEvent: PublishEvent;
@@ -33,6 +35,11 @@ export interface EventHub {
 }
 
 const MAX_PACKET_BYTES = 4096;
+
+// Each NOTIFY queues behind other commits, so one for every event could not keep up with them.
+const RELAY_DELAY_MS = 5;
+// A larger batch could exceed NOTIFY's 8,000 bytes, and would then travel out of order.
+const MAX_RELAY_BATCH_SIZE = 25;
 
 /** The adapter reconnects without releasing its dead LISTEN client, which would exhaust the pool. */
 function releaseEndedClients(pool: Pool): void {
@@ -64,10 +71,32 @@ export async function startEventHub(settings: Settings, logger: Logger): Promise
   // Waits for LISTEN: an adapter closed before then never releases its client.
   await once(listeningClient, 'drain');
 
+  const unrelayedEvents: UserEvent[] = [];
+  let relayTimer: NodeJS.Timeout | undefined;
+
+  function emitLocally([userIds, name, payload]: UserEvent): void {
+    io.local.to(userIds).emit(name, payload);
+  }
+
+  function relayEvents(): void {
+    clearTimeout(relayTimer);
+    if (unrelayedEvents.length > 0) io.serverSideEmit('relay', unrelayedEvents.splice(0));
+  }
+
+  function publishEvent(...event: UserEvent): void {
+    emitLocally(event);
+    const count = unrelayedEvents.push(event);
+    if (count === 1) relayTimer = setTimeout(relayEvents, RELAY_DELAY_MS);
+    else if (count === MAX_RELAY_BATCH_SIZE) relayEvents();
+  }
+
+  io.on('relay', (events) => events.forEach(emitLocally));
+
   return {
     io,
-    publishEvent: (userIds, name: string, payload) => void io.to(userIds).emit(name, payload),
+    publishEvent,
     close: async () => {
+      relayEvents();
       await io.close();
       // Queued behind the unsent events, which ending the pool would discard.
       await pool.query('select').catch(errorHandler);

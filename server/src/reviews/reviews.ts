@@ -17,18 +17,20 @@ import { runInTransaction, type UnitOfWork } from '../database/unit-of-work';
 import { notifyParty } from '../notifications/notify';
 import type { StylistRow } from '../stylists/stylist-rows';
 
-async function addRating(work: UnitOfWork, stylist: StylistRow, rating: number): Promise<void> {
+function addRating(work: UnitOfWork, stylist: StylistRow, rating: number): void {
   const starCounts = stylist.starCounts.map((count, index) =>
     index + 1 === rating ? count + 1 : count,
   );
   const ratingCount = stylist.ratingCount + 1;
   const ratingSum = starCounts.reduce((sum, count, index) => sum + count * (index + 1), 0);
-  await work.db
-    .updateTable('stylistProfiles')
-    // The column's type rounds the average to two decimal places.
-    .set({ starCounts, ratingCount, ratingAvg: ratingSum / ratingCount })
-    .where('userId', '=', stylist.userId)
-    .execute();
+  work.defer(
+    work.db
+      .updateTable('stylistProfiles')
+      // The column's type rounds the average to two decimal places.
+      .set({ starCounts, ratingCount, ratingAvg: ratingSum / ratingCount })
+      .where('userId', '=', stylist.userId)
+      .execute(),
+  );
 }
 
 export function createReview(
@@ -46,10 +48,10 @@ export function createReview(
       .values({ ...input, clientId: client.id, stylistId: stylist.userId, createdAt: work.now })
       .returning(['id', 'rating', 'text', 'createdAt'])
       .executeTakeFirstOrThrow();
-    await addRating(work, stylist, input.rating);
+    addRating(work, stylist, input.rating);
 
     const authorName = getFirstName(booking.client.name);
-    await notifyParty(work, booking, 'stylist', {
+    notifyParty(work, booking, 'stylist', {
       kind: 'new_review',
       title: 'New review',
       body: `${authorName} rated their visit ${input.rating} out of 5.`,

@@ -38,12 +38,14 @@ export function updateStylistSettings(
 ): Promise<StylistSettings> {
   return runInTransaction(context, async (work) => {
     await lockUser(work, stylistId);
-    await work.db
-      .updateTable('stylistProfiles')
-      // The key keeps the statement valid when `update` is empty.
-      .set({ ...update, userId: stylistId })
-      .where('userId', '=', stylistId)
-      .execute();
+    work.defer(
+      work.db
+        .updateTable('stylistProfiles')
+        // The key keeps the statement valid when `update` is empty.
+        .set({ ...update, userId: stylistId })
+        .where('userId', '=', stylistId)
+        .execute(),
+    );
     return getStylistSettings(work.db, stylistId);
   });
 }
@@ -66,20 +68,22 @@ export function submitLicence(
       .executeTakeFirst();
     if (!photo) throw createFieldError('photoId', 'invalid_input', 'Add a photo of your licence.');
 
-    await db
-      .updateTable('stylistProfiles')
-      .set({
-        status: 'pending',
-        rejectReason: null,
-        isLicenceVerified: false,
-        licenceNumber: licence.number,
-        licenceRegion: licence.region,
-        licencePhotoId: photo.id,
-        licenceSubmittedAt: now,
-        ownEquipment: licence.ownEquipment,
-      })
-      .where('userId', '=', stylistId)
-      .execute();
+    work.defer(
+      db
+        .updateTable('stylistProfiles')
+        .set({
+          status: 'pending',
+          rejectReason: null,
+          isLicenceVerified: false,
+          licenceNumber: licence.number,
+          licenceRegion: licence.region,
+          licencePhotoId: photo.id,
+          licenceSubmittedAt: now,
+          ownEquipment: licence.ownEquipment,
+        })
+        .where('userId', '=', stylistId)
+        .execute(),
+    );
     await deleteSupersededPhotos(db, stylistId, 'licence');
     if (stylist.status !== 'pending') {
       await notifyAdmins(work, {
