@@ -81,7 +81,10 @@ test('a job that ends during an outage is not repeated, and later jobs run', asy
 
   proxy.cutConnections();
   await breakpoint.resume();
-  await expect(api.stranger.get('/health')).rejects.toMatchObject({ status: 503 });
+  // Several round trips, so that the outage outlasts the runner's attempt to record the result.
+  for (let count = 0; count < 20; count++) {
+    await expect(api.stranger.get('/health')).rejects.toMatchObject({ status: 503 });
+  }
   proxy.acceptConnections();
   await waitUntil(async () => (await api.stranger.send('GET', '/health')).status === 200);
   await setStatus(stylist, booking, 'confirmed');
