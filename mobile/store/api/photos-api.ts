@@ -34,6 +34,16 @@ const photosApi = baseApi.injectEndpoints({
         };
       },
       invalidatesTags: ['Account', 'Portfolio', 'Stylist'],
+      // The photo replaces its progress tile at once, even while the next upload delays the refetch.
+      async onQueryStarted({ kind }, { dispatch, queryFulfilled }): Promise<void> {
+        const reply = await queryFulfilled.catch(() => null);
+        if (!reply || kind !== 'portfolio') return;
+        dispatch(
+          photosApi.util.updateQueryData('listPortfolio', undefined, (photos) => {
+            if (!photos.some(({ id }) => id === reply.data.id)) photos.push(reply.data);
+          }),
+        );
+      },
     }),
     deletePhoto: build.mutation<unknown, string>({
       query: (photoId) => ({ method: 'DELETE', url: `/photos/${photoId}` }),

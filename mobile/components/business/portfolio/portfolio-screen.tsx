@@ -3,6 +3,7 @@ import type { Photo } from '@hearthcut/core/schemas/photos';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListPortfolioQuery } from '../../../store/api/photos-api';
+import { Banner } from '../../common/banner';
 import { Button, type ButtonProps } from '../../common/button';
 import { EmptyState } from '../../common/empty-state';
 import { PinnedFooter } from '../../common/pinned-footer';
@@ -15,8 +16,8 @@ import { usePhotoUpload } from '../../photos/use-photo-upload';
 import { PortfolioGrid, PortfolioGridSkeleton } from './portfolio-grid';
 
 function PortfolioEditor({ photos }: { photos: Photo[] }): ReactNode {
-  const { t } = useTranslation('business');
-  const { uploadPhotos, pendingUploads } = usePhotoUpload('portfolio');
+  const { t } = useTranslation(['business', 'common']);
+  const { uploadPhotos, pendingUploads, failedPhotos } = usePhotoUpload('portfolio');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const photoCount = photos.length + pendingUploads.length;
   const remainingCount = LIMITS.maxPortfolioPhotos - photoCount;
@@ -36,6 +37,20 @@ function PortfolioEditor({ photos }: { photos: Photo[] }): ReactNode {
 
   return (
     <>
+      {failedPhotos.length > 0 && (
+        <Banner
+          tone="danger"
+          title={t('portfolio.failed', { count: failedPhotos.length })}
+          className="mx-4 mb-3"
+        >
+          <Button
+            label={t('common:actions.retry')}
+            variant="muted"
+            onPress={() => uploadPhotos(failedPhotos)}
+            requiresNetwork
+          />
+        </Banner>
+      )}
       {photoCount === 0 ? (
         <ScreenBody>
           <EmptyState
