@@ -92,6 +92,7 @@ function AvailabilityEditor({ availability, settings }: AvailabilityEditorProps)
       <ServiceRadius
         base={getBasePoint(settings)}
         radiusKm={draft.radiusKm}
+        savedRadiusKm={saved.radiusKm}
         onChange={(radiusKm) => editDraft({ radiusKm })}
       />
     </ScreenBody>

@@ -14,10 +14,17 @@ import { BaseMap } from './base-map';
 interface ServiceRadiusProps {
   base: Point | null;
   radiusKm: number;
+  /** Positions the thumb. Feeding `radiusKm` back during a drag makes a native slider jitter. */
+  savedRadiusKm: number;
   onChange: (radiusKm: number) => void;
 }
 
-export function ServiceRadius({ base, radiusKm, onChange }: ServiceRadiusProps): ReactNode {
+export function ServiceRadius({
+  base,
+  radiusKm,
+  savedRadiusKm,
+  onChange,
+}: ServiceRadiusProps): ReactNode {
   const { t } = useTranslation('business');
   return (
     <View className="mt-1">
@@ -36,7 +43,7 @@ export function ServiceRadius({ base, radiusKm, onChange }: ServiceRadiusProps):
         minimumValue={LIMITS.minRadiusKm}
         maximumValue={LIMITS.maxRadiusKm}
         step={1}
-        value={radiusKm}
+        value={savedRadiusKm}
         onValueChange={onChange}
         tapToSeek
         minimumTrackTintColor={colors.accent}

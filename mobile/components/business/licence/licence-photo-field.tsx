@@ -52,7 +52,7 @@ export function LicencePhotoField({
       >
         {photo ? (
           <>
-            <ApiImage url={photo.url} contentFit="contain" isPrivate className="h-56" />
+            <ApiImage url={photo.url} contentFit="contain" isPrivate className="aspect-[3/2]" />
             <View className="absolute bottom-2 right-2">
               <Tag icon="camera-outline" iconColor="accent">
                 {t('common:actions.change')}

@@ -108,6 +108,7 @@ export function ServiceForm({ service, travelFeeCents }: ServiceFormProps): Reac
             value,
             label: t(`common:categories.${value}`),
           }))}
+          layout="scroll"
           value={category.field.value}
           onChange={category.field.onChange}
         />
