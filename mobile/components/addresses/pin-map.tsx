@@ -8,6 +8,7 @@ import { calculateCircleBounds } from '../../lib/device/map-bounds';
 import { Banner } from '../common/banner';
 import { Button } from '../common/button';
 import { IconLine } from '../common/icon-line';
+import { Tag } from '../common/tag';
 
 const MAP_STYLE = { height: 260 };
 
@@ -46,6 +47,13 @@ export function PinMap({ focus, point, radiusKm, onMove }: PinMapProps): ReactNo
           pin={{ point, accessibilityLabel: t('picker.pin'), onMove }}
           style={MAP_STYLE}
         />
+        {!point && (
+          <View className="pointer-events-none absolute inset-x-2 top-2 items-center">
+            <Tag icon="gesture-tap" iconColor="accent">
+              {t('picker.tapToPlace')}
+            </Tag>
+          </View>
+        )}
       </View>
       {!point && 'label' in focus ? (
         <Banner

@@ -17,6 +17,9 @@ import { DEFAULT_FILTERS } from './filters';
 import { LargeCard, LargeCardsSkeleton } from './large-card';
 import { StylistMap } from './stylist-map';
 
+/** Keeps the last card and the lowest pin clear of `ViewToggle`. */
+const TOGGLE_CLEARANCE = 56;
+
 export const CARD_LAYOUTS = {
   large: {
     renderCard: (stylist: StylistCard) => <LargeCard stylist={stylist} />,
@@ -109,7 +112,7 @@ export function BrowseResults({ origin, onChangeOrigin }: BrowseResultsProps): R
         hasCardSizeButton={!isMapShown}
       />
       {isMapShown ? (
-        <StylistMap origin={origin} stylists={stylists}>
+        <StylistMap origin={origin} stylists={stylists} bottomClearance={TOGGLE_CLEARANCE}>
           {query.hasNextPage && (
             <Button
               label={t('map.loadMore')}
@@ -128,6 +131,7 @@ export function BrowseResults({ origin, onChangeOrigin }: BrowseResultsProps): R
           estimatedItemHeight={estimatedHeight}
           skeleton={skeleton}
           emptyState={emptyState}
+          bottomClearance={TOGGLE_CLEARANCE}
         />
       )}
       {stylists.length > 0 && (

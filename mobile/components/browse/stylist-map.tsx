@@ -12,9 +12,6 @@ import { Text } from '../common/text';
 import { HomePin } from '../tracking/map-pins';
 import { CompactCard } from './compact-card';
 
-/** Keeps the pins clear of the list and map toggle. */
-const MAP_PADDING = { bottom: 56 };
-
 /** Public pins lie on a grid of about 1 km, so neighbours can share one. */
 function getPinKey({ lat, lng }: Point): string {
   return `${lat},${lng}`;
@@ -40,10 +37,16 @@ function PhotoPin({
 interface StylistMapProps extends PropsWithChildren {
   origin: Point;
   stylists: StylistCard[];
+  bottomClearance: number;
 }
 
 /** `children` float at the top of the map. */
-export function StylistMap({ origin, stylists, children }: StylistMapProps): ReactNode {
+export function StylistMap({
+  origin,
+  stylists,
+  bottomClearance,
+  children,
+}: StylistMapProps): ReactNode {
   const { t } = useTranslation('browse');
   const { MapView } = useDevice();
   const [openPinKey, setOpenPinKey] = useState<string | null>(null);
@@ -79,7 +82,7 @@ export function StylistMap({ origin, stylists, children }: StylistMapProps): Rea
         accessibilityLabel={t('map.label')}
         fitPoints={[origin, ...stylists]}
         markers={[originMarker, ...stylistMarkers]}
-        edgePadding={MAP_PADDING}
+        edgePadding={{ bottom: bottomClearance }}
       />
       <View className="absolute top-3 self-center">{children}</View>
       {openStylists && (

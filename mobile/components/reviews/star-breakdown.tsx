@@ -15,8 +15,9 @@ export function StarBreakdown({
   profile: StylistProfile;
 }): ReactNode {
   const { t } = useTranslation('reviews');
+  // The list under this card has no controls, so a keyboard needs `tabIndex` to scroll it.
   return (
-    <Card variant="raised" className="flex-row items-center">
+    <Card tabIndex={0} variant="raised" className="flex-row items-center">
       <View className="items-center px-2">
         <Text variant="wordmark">{formatRating(ratingAvg)}</Text>
         <Stars rating={ratingAvg} />

@@ -60,9 +60,9 @@ export function ProfileHero({ profile }: { profile: StylistProfile }): ReactNode
             <Text role="heading" variant="hero" numberOfLines={2}>
               {name}
             </Text>
-            <View className="flex-row flex-wrap items-center gap-x-1">
+            <View className="flex-row flex-wrap items-center gap-x-3">
               <RatingSummary stylist={profile} variant="short" />
-              {distanceKm !== null && <Text>· {t('distance', { distanceKm })}</Text>}
+              {distanceKm !== null && <Text>{t('distance', { distanceKm })}</Text>}
             </View>
           </View>
           <PageIndicator index={photoIndex} pageCount={portfolio.length} />
