@@ -47,7 +47,7 @@ test('acceptance check 9: declined card', async ({ api, stylist, openApp }) => {
   await expect(page.getByRole('alert')).toContainText('Your card was declined.');
   expect(await client.get(`/bookings/${booking.id}`)).toMatchObject({ paymentState: 'unpaid' });
 
-  await page.getByRole('button', { name: 'Visa ···· 0002' }).click();
+  await page.getByRole('button', { name: 'Use another card' }).click();
   await addCard(page, APPROVED_CARD_NUMBER);
   await expect(page.getByRole('button', { name: 'Visa ···· 4242' })).toBeVisible();
   await page.getByRole('button', { name: 'Retry' }).click();

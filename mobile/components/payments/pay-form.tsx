@@ -95,7 +95,17 @@ export function PayForm({ booking, payment }: PayFormProps): ReactNode {
   const failure = describeFailure();
   const footer = (
     <PinnedFooter note={failure ? undefined : t('pay.note')}>
-      {failure && !isSending && <Banner tone="danger" {...failure} />}
+      {failure && !isSending && (
+        <Banner tone="danger" {...failure}>
+          {!wasNotReceived && (
+            <Button
+              label={t('pay.changeCard')}
+              variant="muted"
+              onPress={() => setIsCardSheetOpen(true)}
+            />
+          )}
+        </Banner>
+      )}
       <Button
         label={t(failure ? 'pay.retry' : 'pay.submit', { total })}
         variant="go"
