@@ -2,7 +2,6 @@ import type { Photo } from '@hearthcut/core/schemas/photos';
 import { Children, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { position } from '../../../lib/device/position';
 import { ApiImage } from '../../common/api-image';
 import { Skeleton, SkeletonBlock } from '../../common/skeleton';
 import { Text } from '../../common/text';
