@@ -2,6 +2,7 @@ import type { Point } from '@hearthcut/core/geo';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { AppState } from 'react-native';
 import { colors } from '../constants/theme';
 import { toPoint } from '../lib/device/coordinates';
 import { createFixThrottle, LOCATION_UPDATE_OPTIONS } from '../lib/device/location-updates';
@@ -26,7 +27,8 @@ export function defineLocationTask(sendPing: SendPing): void {
   const acceptFix = createFixThrottle();
 
   TaskManager.defineTask<LocationBatch>(TASK_NAME, async ({ data, error }) => {
-    if (error) return;
+    // In the foreground, `startLocationSharing` sends the pings.
+    if (error || AppState.currentState === 'active') return;
     const latestFix = data.locations.at(-1);
     if (!latestFix || !acceptFix(latestFix)) return;
 

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { AppState } from 'react-native';
 import { BRIXTON, createFix, DENIED, GRANTED, ISLINGTON } from '../../../test/jest/device-fixtures';
 import { defineLocationTask } from '../../tasks/location-task';
 import { backgroundLocation } from './background-location';
@@ -30,6 +31,7 @@ function deliverFixes(...locations: Location.LocationObject[]) {
 
 beforeEach(() => {
   isTaskRunning = false;
+  AppState.currentState = 'background';
   location.requestForegroundPermissionsAsync.mockResolvedValue(GRANTED);
   location.startLocationUpdatesAsync.mockImplementation(async () => {
     isTaskRunning = true;
@@ -83,6 +85,14 @@ describe('starting and stopping', () => {
 
 describe('the location task', () => {
   beforeEach(() => backgroundLocation.startSharing('booking-1', NOTICE));
+
+  test('sends nothing while the app is in the foreground', async () => {
+    AppState.currentState = 'active';
+
+    await deliverFixes(createFix(ISLINGTON));
+
+    expect(sendPing).not.toHaveBeenCalled();
+  });
 
   test('sends the latest fix of a batch with the booking id', async () => {
     await deliverFixes(createFix(BRIXTON, 0), createFix(ISLINGTON, 20_000));
