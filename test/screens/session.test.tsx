@@ -174,6 +174,17 @@ describe('failed calls', () => {
     expect(screen.getByText('No favourites yet')).toBeOnTheScreen();
   });
 
+  test('Retry also appears while polling keeps repeating the slow call', async () => {
+    const { client, network } = getScenario();
+    network.setMode('http-only');
+    network.holdResponses('GET /me/bookings');
+    await openApp(client, '/bookings');
+
+    await advanceTime(16 * SECOND_MS);
+
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();
+  });
+
   test('a 403 shows "Not allowed"', async () => {
     const { admin, network } = getScenario();
     network.refuseRequests('GET /admin/licences', 'forbidden');

@@ -18,9 +18,10 @@ interface QueryStateProps<Data> {
 
 /** Shows the skeleton, then either the data or an error with Retry. */
 export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<Data>): ReactNode {
-  const { currentData, error, isFetching, refetch } = query;
+  const { currentData, error, refetch } = query;
   if (currentData === undefined) {
-    return error && !isFetching ? <ErrorState error={error} onRetry={refetch} /> : skeleton;
+    // The error stays during a refetch, since polling repeats a slow call as soon as it times out.
+    return error ? <ErrorState error={error} onRetry={refetch} /> : skeleton;
   }
   return (
     <>
