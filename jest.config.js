@@ -52,6 +52,8 @@ function createProject(platform) {
 
 export default {
   projects: [createProject('ios'), createProject('android')],
+  // Each worker loads the whole app, which takes about 1 GB.
+  maxWorkers: 2,
   // With a cold cache, a file's first test also compiles React Native's lazily loaded modules.
   testTimeout: 180_000,
 };

@@ -4,15 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ACCESS_TOKEN_LIFETIME_MS } from '../fake-api/sessions';
 import { STYLIST_BASE } from '../support/defaults';
 import { createBookingAt, requestBooking, setStatus } from '../support/visits';
-import {
-  advanceTime,
-  flushApp,
-  getScenario,
-  launchApp,
-  openApp,
-  pressControl,
-  restartApp,
-} from './support/app';
+import { advanceTime, flushApp, getScenario, launchApp, openApp, restartApp } from './support/app';
 import { dumpStorage, reportNetworkState } from './support/phone';
 
 describe('a cold start offline', () => {

@@ -45,10 +45,15 @@ export function getScenario() {
 }
 
 export const consoleError = jest.spyOn(console, 'error');
+const consoleWarn = jest.spyOn(console, 'warn');
+
+/** The chat list cannot scroll to its end, since Jest measures no rows. */
+const EXPECTED_WARNING = /^LegendList bootstrap initial scroll aborted/;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(START_TIME) });
   consoleError.mockImplementation(() => {});
+  consoleWarn.mockImplementation(() => {});
   resetPhone();
   scenario = createScenario();
   connectNetwork(scenario.network);
@@ -56,6 +61,7 @@ beforeEach(() => {
 
 afterEach(() => {
   expect(consoleError.mock.calls).toEqual([]);
+  expect(consoleWarn.mock.calls.filter(([message]) => !EXPECTED_WARNING.test(message))).toEqual([]);
 });
 
 export async function advanceTime(durationMs: number) {
