@@ -11,7 +11,7 @@ test('a visit moves when the other party accepts, and keeps its reference and pr
   const stylistPage = await openApp(stylist, `/booking/${booking.id}`);
   const clientPage = await openApp(client, `/booking/${booking.id}`);
 
-  await stylistPage.getByRole('button', { name: 'Propose a new time' }).click();
+  await stylistPage.getByRole('button', { name: 'Move this visit' }).click();
   await stylistPage.getByRole('radio', { name: 'Friday 18 June' }).click();
   await stylistPage.getByRole('radio', { name: '10:00' }).click();
   await stylistPage.getByRole('button', { name: 'Propose this time' }).click();

@@ -6,11 +6,15 @@ import { emulateSafeArea, SCREENSHOTS_DIRECTORY } from './support/images';
 import { enlargeText } from './support/large-text';
 import { NARROW_VIEWPORT, openScreen, REGULAR_VIEWPORT } from './support/open-screen';
 
-/** Runs in the page. Scrolls the frontmost scroller to `pageIndex`, and returns whether it moved far. */
+/** Runs in the page. Scrolls the sheet or screen, and returns whether that shows more content. */
 function scrollToPage(pageIndex: number) {
   const MIN_SCROLL_DISTANCE = 40;
+  const sheet = document.querySelector('[role=dialog]');
   const scroller = [...document.querySelectorAll('div:not([aria-hidden=true] *)')].findLast(
-    (element) => element.checkVisibility() && getComputedStyle(element).overflowY === 'auto',
+    (element) =>
+      (!sheet || element.contains(sheet)) &&
+      element.scrollHeight > element.clientHeight &&
+      getComputedStyle(element).overflowY === 'auto',
   );
   if (!scroller) return false;
   scroller.scrollTop = pageIndex * scroller.clientHeight;
@@ -43,6 +47,7 @@ for (const entry of CATALOGUE) {
         await captureState(`${state}-scrolled`, [REGULAR_VIEWPORT]);
       }
       await page.evaluate(scrollToPage, 0);
+      await screen.waitUntilStable();
     }
 
     for (const state of states.filter((state) => state !== 'empty')) {

@@ -38,11 +38,12 @@ function BookingRecord({ record }: { record: AdminBooking }): ReactNode {
 }
 
 export function AdminBookingScreen(): ReactNode {
-  const { t } = useTranslation('admin');
+  const { t } = useTranslation('bookings');
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useGetAdminBookingQuery(id);
+  const ref = query.currentData?.booking.ref;
   return (
-    <DetailScreen title={t('booking.title', { ref: query.currentData?.booking.ref ?? '' })}>
+    <DetailScreen title={t('detail.title')} subtitle={ref && t('detail.reference', { ref })}>
       <ScreenBody onRefresh={query.refetch}>
         <QueryState query={query} skeleton={<BookingCardSkeleton />}>
           {(record) => <BookingRecord record={record} />}

@@ -10,7 +10,7 @@ import type { IconName } from '../common/icon';
 import { ListRow } from '../common/list-row';
 import { PagedList } from '../common/paged-list';
 import { DetailScreen } from '../common/screen';
-import { Skeleton, SkeletonRow } from '../common/skeleton';
+import { ListSkeleton } from '../common/skeleton';
 
 const ACTION_ICONS: Record<AdminActionType, IconName> = {
   approve_licence: 'check-decagram-outline',
@@ -62,13 +62,9 @@ export function AdminLogScreen(): ReactNode {
         renderItem={(entry) => <LogRow entry={entry} />}
         separator="rule"
         estimatedItemHeight={80}
-        skeleton={
-          <Skeleton repeatCount={8}>
-            <SkeletonRow />
-          </Skeleton>
-        }
+        skeleton={<ListSkeleton />}
         emptyState={
-          <EmptyState drawing="check" title={t('log.empty')} message={t('log.description')} />
+          <EmptyState drawing="check" title={t('log.empty')} message={t('log.emptyMessage')} />
         }
       />
     </DetailScreen>

@@ -18,7 +18,7 @@ import { QueryState } from '../common/query-state';
 import { DetailScreen } from '../common/screen';
 import { ScreenBody } from '../common/screen-body';
 import { SectionHeader } from '../common/section-header';
-import { Skeleton, SkeletonBlock, SkeletonRow } from '../common/skeleton';
+import { ListSkeleton, Skeleton, SkeletonBlock } from '../common/skeleton';
 import { Text } from '../common/text';
 import { ValueRow } from '../common/value-row';
 import { PayoutRow } from '../earnings/payout-row';
@@ -74,6 +74,7 @@ export function BalanceScreen(): ReactNode {
             <Skeleton>
               <SkeletonBlock className="h-40" />
             </Skeleton>
+            <ListSkeleton rowCount={3} />
           </ScreenBody>
         }
       >
@@ -89,11 +90,7 @@ export function BalanceScreen(): ReactNode {
               renderItem={(payout) => <PayoutRow payout={payout} />}
               separator="rule"
               estimatedItemHeight={66}
-              skeleton={
-                <Skeleton repeatCount={3}>
-                  <SkeletonRow />
-                </Skeleton>
-              }
+              skeleton={<ListSkeleton rowCount={3} />}
               emptyState={
                 <EmptyState
                   drawing="wallet"

@@ -11,7 +11,7 @@ import { ListRow } from '../common/list-row';
 import { PagedList } from '../common/paged-list';
 import { TabScreen } from '../common/screen';
 import { SectionHeader } from '../common/section-header';
-import { Skeleton, SkeletonRow } from '../common/skeleton';
+import { ListSkeleton } from '../common/skeleton';
 import { Text } from '../common/text';
 
 function BalanceRow({ balance }: { balance: Balance }): ReactNode {
@@ -48,11 +48,7 @@ export function BalancesScreen(): ReactNode {
         renderItem={(balance) => <BalanceRow balance={balance} />}
         separator="rule"
         estimatedItemHeight={70}
-        skeleton={
-          <Skeleton repeatCount={8}>
-            <SkeletonRow />
-          </Skeleton>
-        }
+        skeleton={<ListSkeleton />}
         emptyState={
           <EmptyState
             drawing="wallet"

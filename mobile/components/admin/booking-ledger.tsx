@@ -40,7 +40,7 @@ function LedgerRow({ title, details, amount, status }: LedgerRowProps): ReactNod
 /** Every charge attempt and refund, and what is still due. */
 export function BookingLedger({ record }: { record: AdminBooking }): ReactNode {
   const { booking, payments, refunds } = record;
-  const { t } = useTranslation('admin');
+  const { t } = useTranslation(['admin', 'payments']);
   const { formatMoney } = useMoney(booking.currency);
   const { formatDayAndTime } = useVisitTime();
 
@@ -54,7 +54,7 @@ export function BookingLedger({ record }: { record: AdminBooking }): ReactNode {
             title={t(`ledger.charge.${status}`)}
             details={[
               formatDayAndTime(createdAt, booking.timeZone),
-              last4 && t('ledger.card', { brand, last4 }),
+              last4 && t('payments:card.label', { brand, last4 }),
               tipCents > 0 ? t('ledger.tip', { amount: formatMoney(tipCents) }) : null,
               failureReason,
             ]}

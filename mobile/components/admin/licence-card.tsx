@@ -33,7 +33,7 @@ export function LicenceCard({ stylist }: { stylist: AdminStylist }): ReactNode {
   return (
     <BookingCardFrame
       status={<StylistStatusLabel status={status} />}
-      time={licence ? formatDayAndTime(licence.submittedAt) : ''}
+      time={licence ? t('licence.sentAt', { time: formatDayAndTime(licence.submittedAt) }) : ''}
       actions={status === 'pending' && <LicenceDecisionButtons stylist={stylist} />}
     >
       <PartyRow party={stylist} subtitle={phone && formatPhone(phone)} />

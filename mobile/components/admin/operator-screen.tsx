@@ -17,6 +17,7 @@ export function OperatorScreen(): ReactNode {
         <RowGroup>
           <ListRow
             icon="history"
+            iconColor="accent"
             title={t('log.title')}
             subtitle={t('log.description')}
             onPress={() => router.push('/admin/log')}

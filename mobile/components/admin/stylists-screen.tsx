@@ -12,7 +12,7 @@ import { ListRow } from '../common/list-row';
 import { PagedList } from '../common/paged-list';
 import { TabScreen } from '../common/screen';
 import { SearchField } from '../common/search-field';
-import { Skeleton, SkeletonRow } from '../common/skeleton';
+import { ListSkeleton } from '../common/skeleton';
 import { StylistStatusLabel } from './stylist-status-label';
 
 const FILTER_STATUSES = ['approved', 'pending', 'suspended', 'rejected'] as const;
@@ -29,7 +29,7 @@ export function StylistsScreen(): ReactNode {
 
   return (
     <TabScreen title={t('common:tabs.stylists')}>
-      <View className="gap-2 px-4">
+      <View className="gap-2 px-4 pb-2">
         <SearchField label={t('stylists.search')} onSearch={setSearch} />
         <ChipGroup
           label={t('stylists.status')}
@@ -57,11 +57,7 @@ export function StylistsScreen(): ReactNode {
         )}
         separator="rule"
         estimatedItemHeight={70}
-        skeleton={
-          <Skeleton repeatCount={8}>
-            <SkeletonRow />
-          </Skeleton>
-        }
+        skeleton={<ListSkeleton />}
         emptyState={
           <EmptyState
             drawing="search"

@@ -4,6 +4,7 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OtpInput, type OtpInputRef, type Theme } from 'react-native-otp-entry';
+import { useReducedMotion } from 'react-native-reanimated';
 import { colors, fontFamilies, fontSizes, radii, spacing } from '../../constants/theme';
 import { useApiClient } from '../../hooks/use-api-client';
 import { isRefusal, toApiError } from '../../lib/api/api-error';
@@ -38,6 +39,7 @@ export function CodeForm({
   const { t } = useTranslation(['auth', 'common']);
   const { session } = useApiClient();
   const [verifyCode, { isLoading, error, originalArgs, reset }] = useVerifyCodeMutation();
+  const isMotionReduced = useReducedMotion();
   const inputRef = useRef<OtpInputRef>(null);
   const failure = error && toApiError(error);
 
@@ -64,6 +66,7 @@ export function CodeForm({
       <Text color="secondary">{t('code.intro')}</Text>
       <OtpInput
         ref={inputRef}
+        hideStick={isMotionReduced}
         numberOfDigits={LIMITS.signInCodeLength}
         type="numeric"
         onFilled={submitCode}

@@ -1,13 +1,13 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-/** Lays buttons out at equal widths, and wraps them when they would become too narrow. */
+/** Lays two buttons out at equal widths, and stacks them when a label would otherwise wrap. */
 export function ButtonRow({ children }: PropsWithChildren): ReactNode {
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="-m-1 flex-row flex-wrap">
       {Children.map(
         children,
-        (button) => button && <View className="grow basis-28">{button}</View>,
+        (button) => button && <View className="min-w-[49.9%] max-w-full grow p-1">{button}</View>,
       )}
     </View>
   );

@@ -15,7 +15,8 @@ const APPEARANCES = {
   accent: { className: 'border border-accent bg-accent px-3', color: 'ground' },
   go: { className: 'border border-go bg-go px-3', color: 'ground' },
   outline: { className: 'border border-accent px-3', color: 'accent' },
-  muted: { className: 'border border-outline px-3', color: 'text' },
+  // Translucent, so that the border also shows on a tinted banner.
+  muted: { className: 'border border-text/25 px-3', color: 'text' },
   danger: { className: 'border border-hairline bg-hairline px-3', color: 'danger' },
   link: { className: '', color: 'accentLight' },
 } satisfies Record<string, Appearance>;

@@ -31,7 +31,7 @@ export function ChipGroup<Value>({
     <View
       role="radiogroup"
       aria-label={label}
-      className={`flex-row gap-x-2 ${layout === 'wrap' ? 'flex-wrap' : ''}`}
+      className={`flex-row gap-x-1.5 ${layout === 'wrap' ? 'flex-wrap' : ''}`}
     >
       {options.map((option) => (
         <Chip

@@ -35,7 +35,7 @@ export function Chip({
       aria-label={accessibilityLabel}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`justify-center ${isDisabled ? 'opacity-40' : ''} ${className}`}
+      className={`justify-center py-1 ${isDisabled ? 'opacity-40' : ''} ${className}`}
     >
       <View
         className={`min-h-9 flex-row items-center justify-center gap-1 rounded-full border px-3 py-1 ${surface}`}

@@ -19,12 +19,12 @@ export function EmptyState({ drawing, title, message, action }: EmptyStateProps)
         {title}
       </Text>
       {message ? (
-        <Text color="secondary" className="text-center">
+        <Text color="secondary" className="max-w-72 text-center">
           {message}
         </Text>
       ) : null}
       {action && (
-        <View className="mt-3 min-w-44">
+        <View className="mt-3 min-w-52">
           <Button {...action} />
         </View>
       )}

@@ -10,7 +10,7 @@ const APPEARANCES = {
   tile: { className: 'rounded-card border border-hairline bg-raised', color: 'accent' },
   accent: { className: 'rounded-card bg-accent', color: 'ground' },
   /** Over a photo or a map. */
-  floating: { className: 'rounded-full bg-ground/75', color: 'text' },
+  floating: { className: 'rounded-full border border-text/20 bg-ground/80', color: 'text' },
 } satisfies Record<string, { className: string; color: ColorName }>;
 
 interface IconButtonProps {

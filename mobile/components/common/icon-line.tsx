@@ -14,9 +14,11 @@ interface IconLineProps extends PropsWithChildren {
 /** A small icon before a line of text, such as an address on a card. */
 export function IconLine({ icon, color, isBold, children }: IconLineProps): ReactNode {
   return (
-    <View className="shrink flex-row gap-1.5">
-      <View className="pt-0.5">
+    <View className="shrink flex-row items-start">
+      <View aria-hidden className="flex-row items-center">
         <Icon name={icon} size={16} color={color} />
+        {/* One line tall at any text size, which centres the icon on the first line. */}
+        <Text className="min-w-1.5">&nbsp;</Text>
       </View>
       <Text color={color} isBold={isBold} className="shrink">
         {children}

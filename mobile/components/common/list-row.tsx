@@ -12,7 +12,7 @@ interface ListRowProps {
   subtitle?: ReactNode;
   icon?: IconName;
   iconColor?: ColorName;
-  /** Shown before the text, such as an avatar. */
+  /** Shown before the text, such as an avatar. It limits the title, a name, to two lines. */
   leading?: ReactNode;
   /** Shown after the text. In a row with `onPress`, it must not be a control. */
   trailing?: ReactNode;
@@ -67,7 +67,12 @@ export function ListRow({
       {leading}
       {icon && <Icon name={icon} size={22} color={iconColor} />}
       <View className="flex-1">
-        <Text variant="row" color={titleColor} isBold={Boolean(subtitle)}>
+        <Text
+          variant="row"
+          color={titleColor}
+          isBold={Boolean(subtitle)}
+          numberOfLines={leading ? 2 : undefined}
+        >
           {title}
         </Text>
         {subtitle ? <Text color="secondary">{subtitle}</Text> : null}

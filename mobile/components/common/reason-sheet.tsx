@@ -31,7 +31,7 @@ export function ReasonSheet({
   fieldLabel,
   schema = reasonSchema,
   confirmLabel,
-  variant,
+  variant = 'go',
   onSubmit,
   onClose,
   children,

@@ -29,7 +29,7 @@ function TitleBar({ title, subtitle, left, right }: TitleBarProps): ReactNode {
   return (
     <View className="min-h-14 flex-row items-center gap-1 px-1.5">
       <View className="min-w-11">{left}</View>
-      <View className="flex-1">
+      <View className="flex-1 py-2.5">
         <Text role="heading" variant="header" numberOfLines={1} className="text-center">
           {title}
         </Text>

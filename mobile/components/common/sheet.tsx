@@ -138,7 +138,7 @@ function PresentedSheet({
           style={{ paddingBottom: insets.bottom + spacing.large }}
         >
           <View className="-mb-1 flex-row items-center">
-            <Text role="heading" variant="section" className="flex-1">
+            <Text role="heading" variant="section" className="flex-1 py-2">
               {title}
             </Text>
             <IconButton

@@ -9,6 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { colors } from '../../constants/theme';
+import { RowGroup } from './row-group';
 
 const SHIMMER_DURATION_MS = 1400;
 const SHIMMER_COLORS = [`${colors.ground}00`, `${colors.ground}99`, `${colors.ground}00`] as const;
@@ -76,5 +77,31 @@ export function SkeletonRow(): ReactNode {
         <SkeletonBlock className="h-3 w-3/4" />
       </View>
     </View>
+  );
+}
+
+/** The shape of a list of rows with avatars. */
+export function ListSkeleton({ rowCount = 8 }: { rowCount?: number }): ReactNode {
+  return (
+    <Skeleton repeatCount={rowCount}>
+      <SkeletonRow />
+    </Skeleton>
+  );
+}
+
+/** The shape of a `RowGroup`. */
+export function RowGroupSkeleton({ rowCount }: { rowCount: number }): ReactNode {
+  return (
+    <Skeleton>
+      <RowGroup>
+        {Array.from({ length: rowCount }, (_, index) => (
+          <View key={index} className="flex-row gap-3 py-4">
+            <SkeletonBlock className="h-5 w-5" />
+            <SkeletonBlock className="h-5 w-2/5" />
+            <SkeletonBlock className="ml-auto h-5 w-10" />
+          </View>
+        ))}
+      </RowGroup>
+    </Skeleton>
   );
 }

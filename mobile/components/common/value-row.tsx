@@ -19,7 +19,7 @@ export function ValueRow({
 }: ValueRowProps): ReactNode {
   const isTotal = emphasis === 'total';
   return (
-    <View accessible className="flex-row items-center justify-between gap-4">
+    <View accessible className="flex-row items-baseline justify-between gap-4">
       <Text
         variant={isTotal ? 'row' : 'body'}
         color={emphasis === 'none' ? 'secondary' : 'text'}

@@ -45,6 +45,7 @@ export function ClientNotesSheet({ record, onClose }: ClientNotesSheetProps): Re
       <FormError control={control} />
       <Button
         label={t('common:actions.save')}
+        variant="go"
         size="large"
         onPress={saveNotes}
         isLoading={isSubmitting}

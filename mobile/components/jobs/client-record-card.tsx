@@ -7,17 +7,8 @@ import { useSnackbar } from '../../hooks/use-snackbar';
 import { useUpdateClientRecordMutation } from '../../store/api/client-records-api';
 import { ListRow } from '../common/list-row';
 import { RowGroup } from '../common/row-group';
-import { Skeleton, SkeletonBlock } from '../common/skeleton';
 import { Switch } from '../common/switch';
 import { ClientNotesSheet } from './client-notes-sheet';
-
-export function ClientRecordSkeleton({ cardCount }: { cardCount?: number }): ReactNode {
-  return (
-    <Skeleton repeatCount={cardCount}>
-      <SkeletonBlock className="h-34" />
-    </Skeleton>
-  );
-}
 
 /** The stylist's private notes on a client, and the switch that blocks them. */
 export function ClientRecordCard({ record }: { record: ClientRecord }): ReactNode {

@@ -4,7 +4,8 @@ import { useListClientRecordsInfiniteQuery } from '../../store/api/client-record
 import { EmptyState } from '../common/empty-state';
 import { PagedList } from '../common/paged-list';
 import { DetailScreen } from '../common/screen';
-import { ClientRecordCard, ClientRecordSkeleton } from './client-record-card';
+import { RowGroupSkeleton } from '../common/skeleton';
+import { ClientRecordCard } from './client-record-card';
 
 export function ClientsScreen(): ReactNode {
   const { t } = useTranslation('jobs');
@@ -16,7 +17,7 @@ export function ClientsScreen(): ReactNode {
         getKey={(record) => record.clientId}
         renderItem={(record) => <ClientRecordCard record={record} />}
         estimatedItemHeight={140}
-        skeleton={<ClientRecordSkeleton cardCount={3} />}
+        skeleton={<RowGroupSkeleton rowCount={2} />}
         emptyState={
           <EmptyState
             drawing="scissors"

@@ -1,3 +1,4 @@
+import type { StylistSettings } from '@hearthcut/core/schemas/stylist-settings';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,21 +8,35 @@ import { EmptyState } from '../common/empty-state';
 import { SectionHeader } from '../common/section-header';
 import { CompactJobCard } from './job-card';
 
-/** A day without jobs shows the next one. A stylist who is not bookable has a checklist instead. */
-export function EmptyDay({ isBookable }: { isBookable: boolean }): ReactNode {
+const ACTION_PATHS = {
+  bookable: '/business/availability',
+  unapproved: '/business/portfolio',
+  suspended: '/earnings',
+};
+
+/** Null while the setup checklist, which takes this space, still has steps. */
+function getStanding({ status, missingSteps }: StylistSettings): keyof typeof ACTION_PATHS | null {
+  if (status === 'suspended') return 'suspended';
+  if (missingSteps.length === 0) return 'bookable';
+  return status !== 'approved' && missingSteps.length === 1 ? 'unapproved' : null;
+}
+
+/** A day without jobs: what the stylist can do instead, and their next job. */
+export function EmptyDay({ settings }: { settings: StylistSettings }): ReactNode {
   const { t } = useTranslation('jobs');
   const [nextJob] = flattenPages(useListBookingsInfiniteQuery('scheduled').currentData);
+  const standing = getStanding(settings);
   return (
     <>
-      {isBookable && (
+      {standing && (
         <EmptyState
           drawing="scissors"
-          title={t('today.empty')}
-          message={t('today.emptyAdvice')}
+          title={t(`emptyDay.${standing}.title`)}
+          message={t(`emptyDay.${standing}.message`)}
           action={{
-            label: t('checkHours'),
+            label: t(`emptyDay.${standing}.action`),
             variant: 'outline',
-            onPress: () => router.push('/business/availability'),
+            onPress: () => router.navigate(ACTION_PATHS[standing]),
           }}
         />
       )}

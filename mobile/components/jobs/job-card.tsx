@@ -28,7 +28,7 @@ function JobCardActions({ booking }: { booking: Booking }): ReactNode {
           {findAction(booking, 'report_safety') && (
             <SafetyButton booking={booking} variant="tile" />
           )}
-          <View className="grow basis-32">
+          <View className="max-w-full grow">
             <NextStepButton booking={booking} step={step} />
           </View>
         </View>

@@ -43,7 +43,7 @@ export function JobFacts({ booking }: { booking: Booking }): ReactNode {
   const isRequest = booking.status === 'requested';
   const hasColour = booking.items.some((item) => item.category === 'colour');
   return (
-    <View className="gap-1.5">
+    <View className="gap-2">
       {isRequest && <IconLine icon="calendar-blank-outline">{formatVisitTime(booking)}</IconLine>}
       {address ? (
         <IconLine icon="map-marker-outline">{address.line}</IconLine>

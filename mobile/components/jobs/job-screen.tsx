@@ -13,6 +13,7 @@ import { IconLine } from '../common/icon-line';
 import { PinnedFooter } from '../common/pinned-footer';
 import { DetailScreen } from '../common/screen';
 import { ScreenBody } from '../common/screen-body';
+import { RowGroupSkeleton } from '../common/skeleton';
 import { ContactButtons } from '../messages/contact-buttons';
 import { MoveSection } from '../moves/move-section';
 import { DisputeList } from '../safety/dispute-list';
@@ -20,7 +21,7 @@ import { ReportProblemButton } from '../safety/report-problem-button';
 import { SafetyButton } from '../safety/safety-button';
 import { HomePin } from '../tracking/map-pins';
 import { SharingNotice } from '../tracking/sharing-notice';
-import { ClientRecordCard, ClientRecordSkeleton } from './client-record-card';
+import { ClientRecordCard } from './client-record-card';
 import { ClientRow } from './client-row';
 import { JobCardFrame } from './job-card-frame';
 import { JobFacts } from './job-facts';
@@ -60,7 +61,7 @@ function JobMap({ address }: { address: AddressSnapshot }): ReactNode {
 
 function ClientRecordSection({ clientId }: { clientId: string }): ReactNode {
   const { currentData: record, isLoading } = useGetClientRecordQuery(clientId);
-  if (isLoading) return <ClientRecordSkeleton />;
+  if (isLoading) return <RowGroupSkeleton rowCount={2} />;
   return record && <ClientRecordCard record={record} />;
 }
 
@@ -71,7 +72,7 @@ export function JobScreen({ booking }: { booking: Booking }): ReactNode {
   const step = findNextStep(booking);
   const footer = (step || findAction(booking, 'accept')) && (
     <PinnedFooter>
-      <RequestButtons booking={booking} />
+      <RequestButtons booking={booking} size="large" />
       {step && <NextStepButton booking={booking} step={step} size="large" />}
     </PinnedFooter>
   );

@@ -4,12 +4,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../../hooks/use-snackbar';
 import { useChangeBookingStatusMutation } from '../../store/api/bookings-api';
-import { Button } from '../common/button';
+import { Button, type ButtonProps } from '../common/button';
 import { ButtonRow } from '../common/button-row';
 import { ReasonSheet } from '../common/reason-sheet';
 
 /** Decline and Accept. Renders nothing unless the booking awaits the stylist's answer. */
-export function RequestButtons({ booking }: { booking: Booking }): ReactNode {
+export function RequestButtons({
+  booking,
+  size,
+}: { booking: Booking } & Pick<ButtonProps, 'size'>): ReactNode {
   const { t } = useTranslation('jobs');
   const { showMessage, showError } = useSnackbar();
   const [changeStatus, { isLoading }] = useChangeBookingStatusMutation();
@@ -34,6 +37,7 @@ export function RequestButtons({ booking }: { booking: Booking }): ReactNode {
         <Button
           label={t('request.decline')}
           variant="danger"
+          size={size}
           onPress={() => setIsDeclining(true)}
           isDisabled={isLoading}
           requiresNetwork
@@ -41,6 +45,7 @@ export function RequestButtons({ booking }: { booking: Booking }): ReactNode {
         <Button
           label={t('request.accept')}
           variant="go"
+          size={size}
           onPress={acceptRequest}
           isLoading={isLoading && !isDeclining}
           requiresNetwork

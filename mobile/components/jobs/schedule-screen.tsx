@@ -28,7 +28,7 @@ export function ScheduleScreen(): ReactNode {
     const previousDay = previousJob && formatDay(previousJob.startAt, previousJob.timeZone);
     return (
       <View className="gap-2">
-        {day !== previousDay && <SectionHeader title={day} />}
+        {day !== previousDay && <SectionHeader size="small" title={day} />}
         <CompactJobCard booking={job} isDayHidden />
       </View>
     );

@@ -99,9 +99,7 @@ export function TodayScreen(): ReactNode {
               bookings={[...unfinishedJobs, ...completedJobs]}
               query={jobsQuery}
             />
-            {jobs.length === 0 && (
-              <EmptyDay isBookable={loadedSettings.missingSteps.length === 0} />
-            )}
+            {jobs.length === 0 && <EmptyDay settings={loadedSettings} />}
           </ScreenBody>
         )}
       </QueryState>

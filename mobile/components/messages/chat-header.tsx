@@ -40,10 +40,17 @@ function ChatTitle({ booking }: { booking: Booking }): ReactNode {
 }
 
 export function ChatHeader({ booking }: { booking: Booking | undefined }): ReactNode {
+  const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-1 py-2 pl-1.5 pr-4">
+    <View className="flex-row items-center gap-1 border-b border-hairline py-2 pl-1.5 pr-4">
       <BackButton />
-      {booking && <ChatTitle booking={booking} />}
+      {booking ? (
+        <ChatTitle booking={booking} />
+      ) : (
+        <Text role="heading" variant="header">
+          {t('tabs.messages')}
+        </Text>
+      )}
     </View>
   );
 }

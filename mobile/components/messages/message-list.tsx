@@ -1,3 +1,4 @@
+import { findAction } from '@hearthcut/core/booking-actions';
 import type { Booking } from '@hearthcut/core/schemas/bookings';
 import type { Message } from '@hearthcut/core/schemas/messages';
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
@@ -25,7 +26,7 @@ const ESTIMATED_MESSAGE_HEIGHT = 72;
 
 export function MessageListSkeleton(): ReactNode {
   return (
-    <Skeleton repeatCount={2} className="p-4">
+    <Skeleton repeatCount={2} className="mt-auto px-4 pb-12">
       <SkeletonBlock className="h-14 w-3/5" />
       <SkeletonBlock className="h-10 w-1/2 self-end" />
     </Skeleton>
@@ -89,7 +90,11 @@ export function MessageList({ booking }: { booking: Booking }): ReactNode {
       {() =>
         messages.length === 0 ? (
           <ScreenBody>
-            <EmptyState drawing="chat" title={t('chat.empty')} message={t('chat.emptyAdvice')} />
+            <EmptyState
+              drawing="chat"
+              title={t(findAction(booking, 'message') ? 'chat.empty' : 'chat.emptyClosed')}
+              message={t('chat.emptyAdvice')}
+            />
           </ScreenBody>
         ) : (
           <LegendList

@@ -40,7 +40,7 @@ export function QuickReplies({ status, isDisabled, onSelect }: QuickRepliesProps
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-4 -my-1"
-      contentContainerClassName="gap-2 px-4"
+      contentContainerClassName="gap-1.5 px-4"
     >
       {replies.map((text) => (
         <Chip key={text} label={text} isDisabled={isDisabled} onPress={() => onSelect(text)} />

@@ -31,7 +31,11 @@ function TabBar({
 }: BottomTabBarProps & { tabs: Tab[] }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View role="tablist" className="flex-row bg-bar" style={{ paddingBottom: insets.bottom }}>
+    <View
+      role="tablist"
+      className="flex-row border-t border-hairline bg-bar"
+      style={{ paddingBottom: insets.bottom }}
+    >
       {tabs.map(({ routeName, label, icon, badgeCount = 0 }) => {
         const isCurrent = state.routes[state.index]?.name === routeName;
         const color = isCurrent ? 'gold' : 'secondary';

@@ -48,6 +48,7 @@ export function SafetyButton({ booking, variant }: SafetyButtonProps): ReactNode
           fieldLabel={t('leave.field')}
           schema={safetyReportInputSchema.shape.text.unwrap()}
           confirmLabel={t('leave.send')}
+          variant="accent"
           onSubmit={submitReport}
           onClose={() => setOpenSheet(null)}
         />

@@ -22,7 +22,7 @@ export const ADMIN_ENTRIES = defineEntries('admin', 'admin', {
     text: 'can be refunded',
   },
   chat: { path: '/booking/:disputed/chat', text: 'Read-only' },
-  stylists: { path: '/stylists', text: 'Amara Okafor', states: LIST_STATES },
+  stylists: { path: '/stylists', text: '07700', states: LIST_STATES },
   stylist: { path: '/admin/stylist/:stylist', text: 'Licence number', states: QUERY_STATES },
   'stylist-suspend': {
     path: '/admin/stylist/:stylist',

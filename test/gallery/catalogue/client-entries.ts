@@ -34,7 +34,7 @@ export const CLIENT_ENTRIES = defineEntries('client', 'client', {
   'home-uncovered': { user: 'uncoveredClient', path: '/home', text: 'No stylists cover' },
   'home-no-address': { user: 'newClient', path: '/home', text: 'Location is off' },
   stylist: { path: '/stylist/:stylist', text: 'Licence verified', states: QUERY_STATES },
-  'stylist-unavailable': { path: '/stylist/:suspendedStylist', text: 'Unavailable' },
+  'stylist-unavailable': { path: '/stylist/:suspendedStylist', text: 'isn’t available' },
   'stylist-portfolio': {
     path: '/stylist/:stylist/portfolio',
     text: 'Portfolio',
