@@ -103,6 +103,13 @@ export function StylistProfileScreen(): ReactNode {
   const refreshProps = usePullToRefresh(query.refetch);
   const [isHeroHidden, setIsHeroHidden] = useState(false);
   const profile = query.currentData;
+  // `QueryState` would put its stale-data banner above the hero, under the status bar.
+  const placeholder =
+    query.error && !query.isFetching ? (
+      <ErrorState error={query.error} onRetry={query.refetch} />
+    ) : (
+      <ProfileSkeleton />
+    );
 
   return (
     <View className="flex-1 bg-ground">
@@ -119,10 +126,8 @@ export function StylistProfileScreen(): ReactNode {
           <StaleDataBanner query={query} />
           <ProfileDetails profile={profile} />
         </ScrollView>
-      ) : query.error && !query.isFetching ? (
-        <ErrorState error={query.error} onRetry={query.refetch} />
       ) : (
-        <ProfileSkeleton />
+        placeholder
       )}
       <TopBar profile={profile} isSolid={isHeroHidden} />
     </View>
