@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withXcodeProject } from 'expo/config-plugins';
 import { version } from './package.json';
 
 const APP_ID = 'app.hearthcut';
@@ -141,4 +142,13 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
 };
 
-export default config;
+/** Unless it writes a source map, as on Android, Hermes leaves its debug tables in the bundle. */
+function withIosSourceMap(expoConfig: ExpoConfig): ExpoConfig {
+  return withXcodeProject(expoConfig, (modConfig) => {
+    const sourceMapPath = '"$(PROJECT_DIR)/main.jsbundle.map"';
+    modConfig.modResults.addBuildProperty('SOURCEMAP_FILE', sourceMapPath, 'Release');
+    return modConfig;
+  });
+}
+
+export default withIosSourceMap(config);
