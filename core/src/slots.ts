@@ -52,6 +52,7 @@ export function listFreeStarts(
   calendar: Calendar,
   durationMin: number,
   startRange: Interval,
+  maxCount = Infinity,
 ): number[] {
   const workRange = { start: startRange.start, end: startRange.end + durationMin };
   const starts: number[] = [];
@@ -59,7 +60,9 @@ export function listFreeStarts(
     // Every UTC offset is a multiple of the step, so UTC alignment is wall-clock alignment.
     const first = Math.ceil(Math.max(free.start, startRange.start) / SLOT_STEP_MIN) * SLOT_STEP_MIN;
     const last = Math.min(free.end - durationMin, startRange.end - 1);
-    for (let start = first; start <= last; start += SLOT_STEP_MIN) starts.push(start);
+    for (let start = first; start <= last; start += SLOT_STEP_MIN) {
+      if (starts.push(start) === maxCount) return starts;
+    }
   }
   return starts;
 }
@@ -87,7 +90,7 @@ export function findFirstFreeStart(
 ): number | null {
   for (let start = startRange.start; start < startRange.end; start += FIRST_START_SEARCH_STEP_MIN) {
     const end = Math.min(start + FIRST_START_SEARCH_STEP_MIN, startRange.end);
-    const [firstStart] = listFreeStarts(calendar, durationMin, { start, end });
+    const [firstStart] = listFreeStarts(calendar, durationMin, { start, end }, 1);
     if (firstStart !== undefined) return firstStart;
   }
   return null;

@@ -36,6 +36,13 @@ export function getZonedDay(timeZone: string, date: string): ZonedDay {
   return getDayResolver(timeZone)(toDayNumber(date));
 }
 
+export function getZonedDayAt(timeZone: string, epochMinute: number): ZonedDay {
+  const resolveDay = getDayResolver(timeZone);
+  let dayNumber = Math.floor(epochMinute / MINUTES_PER_DAY) - 1;
+  while (resolveDay(dayNumber).end <= epochMinute) dayNumber++;
+  return resolveDay(dayNumber);
+}
+
 /** The days of `timeZone` that overlap `range`, in order. */
 export function listZonedDays(timeZone: string, range: Interval): ZonedDay[] {
   const resolveDay = getDayResolver(timeZone);

@@ -127,6 +127,11 @@ export function browseByReference(stylists: ReferenceStylist[], query: BrowseQue
   const items = covering
     .filter(({ name }) => name.toLowerCase().includes(query.search?.toLowerCase() ?? ''))
     .flatMap((stylist) => toCards(stylist, query, now))
-    .sort((a, b) => getSortValue(a, query) - getSortValue(b, query) || (a.id < b.id ? -1 : 1));
+    .sort(
+      (a, b) =>
+        getSortValue(a, query) - getSortValue(b, query) ||
+        calculateDistanceKm(a, query) - calculateDistanceKm(b, query) ||
+        (a.id < b.id ? -1 : 1),
+    );
   return { items, isCovered: covering.length > 0 };
 }

@@ -77,7 +77,8 @@ export function selectBookingDetails(
     .selectFrom('conversations')
     .select('unreadCount')
     .whereRef('bookingId', '=', 'bookings.id')
-    .where('userId', '=', viewer.id)
+    // With `=`, the planner may search all of the user's conversations for each booking.
+    .where('userId', 'is not distinct from', viewer.id)
     .as('unreadCount');
   return selectBookings(db)
     .select([...detailColumns, unreadCountColumn])

@@ -19,6 +19,14 @@ test('the nearest stylist comes first by default', async ({ api, admin, client, 
   expect(await browseNames(client)).toEqual(['Nearer', stylist.name]);
 });
 
+test('stylists who tie come nearest first', async ({ api, admin, client, stylist }) => {
+  const settings = { baseLat: HOME_ADDRESS.lat, baseLng: HOME_ADDRESS.lng };
+  await createStylist(api, { admin, name: 'Nearer', settings });
+  for (const sort of browseSortSchema.options) {
+    expect(await browseNames(client, { sort })).toEqual(['Nearer', stylist.name]);
+  }
+});
+
 test('price order uses the services that fit the time', async ({ api, admin, client, stylist }) => {
   const services = [
     { ...HAIRCUT, priceCents: 1000, durationMin: 120 },
@@ -82,7 +90,7 @@ test('order, distances and cursor reveal only the rounded point', async ({
 test('a cursor beyond either end of the order is served', async ({ client, stylist }) => {
   for (const sort of browseSortSchema.options) {
     const getNamesAfter = (value: number) =>
-      browseNames(client, { sort, cursor: encodeCursor([value, stylist.id]) });
+      browseNames(client, { sort, cursor: encodeCursor([value, 0, stylist.id]) });
     expect(await getNamesAfter(-1e300)).toEqual([stylist.name]);
     expect(await getNamesAfter(1e300)).toEqual([]);
   }

@@ -1,34 +1,53 @@
+import { MINUTES_PER_DAY } from '@hearthcut/core/durations';
 import type { Point } from '@hearthcut/core/geo';
+import { LIMITS } from '@hearthcut/core/limits';
 import { memoize } from '@hearthcut/core/memoize';
-import type { BrowseSort } from '@hearthcut/core/schemas/stylists';
-import { SLOT_STEP_MIN } from '@hearthcut/core/slots';
+import { SERVICE_CATEGORIES } from '@hearthcut/core/schemas/services';
+import type { BrowseQuery } from '@hearthcut/core/schemas/stylists';
 import { sql, type RawBuilder } from 'kysely';
+import { selectBookedIntervals } from '../bookings/calendars';
 import { prepareQuery, type Placeholders } from '../database/prepared-query';
-import { NEVER_FREE, type SortKey } from './sort-keys';
+import type { QueryScope } from '../database/unit-of-work';
+import type { HoursFilter, IndexScan } from './index-scans';
+import type { Listing } from './listings';
+import type { SortKey } from './sort-keys';
 
-/** Where to look in the weekly hours of one time zone's stylists. Instants are epoch minutes. */
-export interface HoursProbe {
-  timeZone: string;
-  firstStart: number;
-  /** Excludes stylists whose hours allow no start before this instant. */
-  startLimit: number | undefined;
-  /** The instant of Sunday 00:00. The two differ if the clocks change within the next week. */
-  earliestWeekStart: number;
-  latestWeekStart: number;
+export interface Search {
+  clientId: string;
+  query: BrowseQuery;
+  /** The key of the last stylist on the previous page. */
+  cursorKey?: SortKey;
 }
 
-interface CandidateFilters extends Point, Partial<HoursProbe> {
-  /** The subscript into a listing's arrays of prices and durations. */
+/** A stylist who may match. If they do, their sort value is `valueBound` or more. */
+export interface Candidate extends Listing {
+  valueBound: number;
+  pinDistance: number;
+}
+
+/** What the SQL text depends on: the index serves only literal array subscripts. */
+interface QueryShape {
+  order: IndexScan['order'];
   categoryIndex: number;
-  maxPrice?: number;
+  weekday?: number;
+  hasStartFilter: boolean;
+  hasSearch: boolean;
+}
+
+interface CandidateFilters extends Point, Partial<HoursFilter> {
+  clientId: string;
+  now: Date;
+  maxPrice: number;
   search?: string;
-  /** The exact key of the last stylist on the previous page. */
-  cursorValue?: number;
-  cursorId?: string;
-  /** The bound of the last candidate in the previous batch. */
-  afterValue?: number;
-  afterId?: string;
+  valueOffset: number;
   limit: number;
+  /** `cursor…` skips earlier pages, and `after…` skips earlier batches of this scan. */
+  cursorValue?: number;
+  cursorDistance?: number;
+  cursorId?: string;
+  afterValue?: number;
+  afterDistance?: number;
+  afterId?: string;
 }
 
 type Filters = Placeholders<CandidateFilters>;
@@ -37,79 +56,114 @@ function isAround({ lat, lng }: Placeholders<Point>): RawBuilder<boolean> {
   return sql`coverage_box && box(point(${lng}, ${lat}))`;
 }
 
-/** No free start is earlier than this one, which ignores bookings and blocked dates. */
-function getEarliestStart(filters: Filters): RawBuilder<number> {
-  const step = sql.lit(SLOT_STEP_MIN);
-  const lastMinuteOfWork = sql`${filters.firstStart}::int - ${filters.latestWeekStart}::int
-    + shortest_durations[${filters.categoryIndex}] - 1`;
-  // `width_bucket` counts the working ranges that close too early.
-  const opening = sql`${filters.earliestWeekStart}::int
-    + opening_minutes[width_bucket((${lastMinuteOfWork})::smallint, closing_minutes) + 1]`;
-  return sql`greatest(
-    ${filters.firstStart}::int,
-    coalesce((${opening} + ${step} - 1) / ${step} * ${step}, ${sql.lit(NEVER_FREE)})
-  )`;
-}
-
-/** The lowest and highest values that a stylist's exact sort value can have. */
-function getValueBounds(
-  sort: BrowseSort,
-  filters: Filters,
-  clientPoint: RawBuilder<unknown>,
-): { lowest: RawBuilder<number>; highest?: RawBuilder<number> } {
-  switch (sort) {
-    case 'nearest':
-      return { lowest: sql`pin <-> ${clientPoint}` };
-    case 'rating':
-      return { lowest: sql`-rating_avg` };
-    case 'price':
-      return {
-        lowest: sql`lowest_prices[${filters.categoryIndex}]`,
-        // The cheapest service may be too long for the requested time; the shortest fits if any does.
-        highest: sql`case when ${filters.startLimit}::int is null
-          then lowest_prices[${filters.categoryIndex}]
-          else shortest_service_prices[${filters.categoryIndex}] end`,
-      };
-    case 'soonest':
-      return {
-        // A stylist who loses the tie with the cursor can only come at a later start.
-        lowest: sql`greatest(${getEarliestStart(filters)},
-          case when (${filters.firstStart}::int, stylist_id) <= (${filters.cursorValue}::float8, ${filters.cursorId})
-          then ${filters.firstStart}::int + ${sql.lit(SLOT_STEP_MIN)} end)`,
-        highest: sql.lit(NEVER_FREE),
-      };
+/** Each condition admits every true match. */
+function listConditions(shape: QueryShape, filters: Filters): RawBuilder<unknown>[] {
+  const category = sql.lit(shape.categoryIndex);
+  const conditions = [isAround(filters), sql`lowest_prices[${category}] <= ${filters.maxPrice}`];
+  if (shape.hasSearch) {
+    conditions.push(sql`search_name like (select to_search_pattern(${filters.search}))`);
   }
+  if (shape.weekday === undefined) return conditions;
+
+  const day = sql.lit(shape.weekday + 1);
+  conditions.push(
+    sql`hashtext(time_zone) = hashtext(${filters.timeZone})`,
+    sql`openings[${day}] between ${filters.minOpening} and ${filters.maxOpening}`,
+  );
+  if (!shape.hasStartFilter) return conditions;
+
+  const midnight = sql.lit(shape.weekday * MINUTES_PER_DAY);
+  const isWorking = (offset: RawBuilder<unknown>): RawBuilder<unknown> => sql`weekly_hours &&
+    int4range(${filters.minStart}::int + ${offset}, ${filters.maxStart}::int + ${offset}, '[]')`;
+  return [
+    ...conditions,
+    sql`closings[${day}] > ${filters.minStart}`,
+    isWorking(midnight),
+    isWorking(sql`${midnight} + shortest_durations[${category}] - 1`),
+  ];
 }
 
-/** Reads only the index `stylist_listings_search`. Every condition admits all true matches. */
-export const getCandidateQuery = memoize((sort: BrowseSort) =>
-  prepareQuery((_db, filters: Filters) => {
-    const clientPoint = sql`(select to_earth_point(${filters.lat}, ${filters.lng}))`;
-    const { lowest, highest = lowest } = getValueBounds(sort, filters, clientPoint);
-    // The index yields the nearest first, but only if distance is the sole sort column.
-    const order = sort === 'nearest' ? sql`value` : sql`value, stylist_id`;
-    return sql<{ bounds: SortKey[] }>`
-      select coalesce(json_agg(json_build_array(value, stylist_id) order by value, stylist_id), '[]') as bounds
-      from (
-        select ${lowest} as value, stylist_id
-        from stylist_listings
-        where ${isAround(filters)}
-          and (base <-> ${clientPoint}) <= radius_km
-          and lowest_prices[${filters.categoryIndex}] <= coalesce(${filters.maxPrice}, 2147483647)
-          and (${filters.search}::text is null
-            or strpos(search_name, (select to_search_text(${filters.search}))) > 0)
-          and (${filters.timeZone}::text is null or time_zone = ${filters.timeZone})
-          and (${filters.startLimit}::int is null
-            or ${getEarliestStart(filters)} < ${filters.startLimit})
-          and (${filters.cursorId}::uuid is null
-            or (${highest}, stylist_id) > (${filters.cursorValue}::float8, ${filters.cursorId}))
-          and (${filters.afterId}::uuid is null
-            or (${lowest}, stylist_id) > (${filters.afterValue}::float8, ${filters.afterId}))
-        order by ${order}
-        fetch first (${filters.limit}::int) rows with ties
-      ) as candidates`;
-  }),
+function buildCandidateQuery(shape: QueryShape, filters: Filters): RawBuilder<Candidate> {
+  const category = sql.lit(shape.categoryIndex);
+  const clientPoint = sql`(select to_earth_point(${filters.lat}, ${filters.lng}))`;
+  const distance = sql`pin <-> ${clientPoint}`;
+  // A GiST index yields rows in order only for a distance operator.
+  const orderedColumn = {
+    nearest: undefined,
+    price: sql`lowest_prices[${category}] <-> 0`,
+    rating: sql`rating_avg <-> 5`,
+    opening: sql`openings[${sql.lit(Number(shape.weekday) + 1)}] <-> 0::smallint`,
+  }[shape.order];
+  const lowestValue = sql`${filters.valueOffset}::float8 + (${orderedColumn ?? sql.lit(0)})`;
+  // The cheapest service may be too long for the time, but the shortest fits if any does.
+  const highestValue =
+    shape.order === 'price' && shape.hasStartFilter
+      ? sql`shortest_service_prices[${category}]`
+      : lowestValue;
+
+  return sql`
+    select stylist_id as id, value_bound, pin_distance, details,
+      ${selectBookedIntervals(sql`candidate.stylist_id`, filters.now)} as booked,
+      stylist_id = any(array(
+        select stylist_id from favourites where client_id = ${filters.clientId}
+      )) as is_favourite
+    from (
+      select stylist_id, details, ${lowestValue} as value_bound, ${distance} as pin_distance
+      from stylist_listings
+      where ${sql.join(listConditions(shape, filters), sql` and `)}
+        and (base <-> ${clientPoint}) <= radius_km
+        and stylist_id <> all(array(
+          select stylist_id from client_records where client_id = ${filters.clientId} and is_blocked
+        ))
+        and (${filters.cursorId}::uuid is null or (${highestValue}, ${distance}, stylist_id)
+          > (${filters.cursorValue}::float8, ${filters.cursorDistance}, ${filters.cursorId}))
+        and (${filters.afterId}::uuid is null or (${lowestValue}, ${distance}, stylist_id)
+          > (${filters.afterValue}, ${filters.afterDistance}, ${filters.afterId}))
+      order by ${orderedColumn ? sql`${orderedColumn}, pin_distance` : sql`pin_distance`}
+      fetch first (${filters.limit}::int) rows with ties
+    ) as candidate
+    order by value_bound, pin_distance, stylist_id
+    limit ${filters.limit}`;
+}
+
+const getCandidateQuery = memoize((shapeJson: string) =>
+  prepareQuery((_db, filters: Filters) => buildCandidateQuery(JSON.parse(shapeJson), filters)),
 );
+
+/** The next `limit` candidates of `scan`, after the one whose bound is `afterKey`. */
+export function fetchCandidates(
+  { db, now }: QueryScope,
+  { clientId, query, cursorKey }: Search,
+  { order, valueOffset, hours }: IndexScan,
+  { afterKey, limit }: { afterKey?: SortKey; limit: number },
+): Promise<Candidate[]> {
+  const shape: QueryShape = {
+    order,
+    categoryIndex: query.service ? SERVICE_CATEGORIES.indexOf(query.service) + 2 : 1,
+    weekday: hours?.weekday,
+    hasStartFilter: hours?.minStart !== undefined,
+    hasSearch: Boolean(query.search),
+  };
+  // An opening says nothing of how late a stylist is first free, so it cannot be compared.
+  const skippedKey = order === 'opening' ? undefined : cursorKey;
+  return getCandidateQuery(JSON.stringify(shape)).execute(db, {
+    clientId,
+    now,
+    lat: query.lat,
+    lng: query.lng,
+    maxPrice: query.maxPrice ?? LIMITS.maxPriceCents,
+    search: query.search,
+    valueOffset,
+    limit,
+    cursorValue: skippedKey?.[0],
+    cursorDistance: skippedKey?.[1],
+    cursorId: skippedKey?.[2],
+    afterValue: afterKey?.[0],
+    afterDistance: afterKey?.[1],
+    afterId: afterKey?.[2],
+    ...hours,
+  });
+}
 
 /** The time zones of the stylists around a point. The recursion skips from one zone to the next. */
 export const timeZonesQuery = prepareQuery(
@@ -120,8 +174,8 @@ export const timeZonesQuery = prepareQuery(
       select (select min(time_zone) from stylist_listings where time_zone > zones.time_zone)
       from zones where time_zone is not null
     )
-    select time_zone from zones where time_zone is not null and (
+    select time_zone from zones where (
       select true from stylist_listings
-      where ${isAround(point)} and stylist_listings.time_zone is not distinct from zones.time_zone limit 1
+      where ${isAround(point)} and hashtext(time_zone) = hashtext(zones.time_zone) limit 1
     )`,
 );

@@ -51,7 +51,8 @@ export function preparePagedQuery<Values, DB, Table extends keyof DB, Row>(
     db: Database,
     values: Placeholders<Values>,
   ): SelectQueryBuilder<DB, Table, Row> {
-    const query = buildQuery(db, values).limit(sql.lit(LIMITS.pageSize + 1));
+    // As a parameter, the limit makes the planner prefer index order even where lists are short.
+    const query = buildQuery(db, values).limit(LIMITS.pageSize + 1);
     return references.reduce((ordered, column) => ordered.orderBy(column, direction), query);
   }
   const firstPageQuery = prepareQuery(selectPage);

@@ -7,7 +7,7 @@ import {
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { prepareNewestFirstQuery } from '../database/pagination';
-import type { Placeholders } from '../database/prepared-query';
+import { prepareQuery, type Placeholders } from '../database/prepared-query';
 import { countUpTo, withIsoCreatedAt } from '../database/rows';
 
 const inboxQuery = prepareNewestFirstQuery(
@@ -37,16 +37,24 @@ export async function markInboxRead(db: Database, userId: string): Promise<void>
     .execute();
 }
 
-export function getUnreadCounts(db: Database, userId: string): Promise<UnreadCounts> {
+const unreadCountsQuery = prepareQuery((db, { userId }: Placeholders<{ userId: string }>) => {
   const notificationCount = countUpTo(
     MAX_UNREAD_COUNT,
     sql`select from notifications where user_id = ${userId} and not is_read`,
   );
+  const maxCount = sql.lit(MAX_UNREAD_COUNT);
   const messageCount = sql<number>`(
-    select least(coalesce(sum(unread_count), 0), ${sql.lit(MAX_UNREAD_COUNT)})
-    from conversations where user_id = ${userId} and unread_count > 0
+    select least(coalesce(sum(unread_count), 0), ${maxCount}) from (
+      select unread_count from conversations
+      where user_id = ${userId} and unread_count > 0 limit ${maxCount}
+    ) as unread
   )`;
-  return db
-    .selectNoFrom([notificationCount.as('notificationCount'), messageCount.as('messageCount')])
-    .executeTakeFirstOrThrow();
+  return db.selectNoFrom([
+    notificationCount.as('notificationCount'),
+    messageCount.as('messageCount'),
+  ]);
+});
+
+export function getUnreadCounts(db: Database, userId: string): Promise<UnreadCounts> {
+  return unreadCountsQuery.executeTakeFirstOrThrow(db, { userId });
 }

@@ -68,6 +68,7 @@ create table bookings (
 );
 create index bookings_client on bookings (client_id, start_at, id);
 create index bookings_stylist on bookings (stylist_id, start_at, id);
+create index bookings_pair on bookings (client_id, stylist_id, created_at);
 create index bookings_client_active on bookings (client_id, start_at, id) where closed_at is null;
 create index bookings_stylist_active on bookings (stylist_id, start_at, id) where closed_at is null;
 create index bookings_calendar on bookings (stylist_id, end_at) include (start_at) where holds_time;

@@ -21,6 +21,9 @@ end $$;
 create function to_search_text(value text) returns text language sql stable
   return lower(unaccent(value));
 
+create function to_search_pattern(value text) returns text language sql stable
+  return '%' || regexp_replace(to_search_text(value), '[\\\\%_]', '\\\\\\&', 'g') || '%';
+
 -- The definition of a listing: one row for each stylist whom browse can show.
 create view stylist_listing_sources as
 select
@@ -32,36 +35,44 @@ select
   rating_avg::float8,
   time_zone,
   to_search_text(name) as search_name,
-  hours.*,
+  weekly_hours,
+  days.*,
   offers.*,
   (select to_json(details) from (
     select name, photo_id as "photoId", base_lat as "baseLat", base_lng as "baseLng",
       radius_km as "radiusKm", travel_fee_cents as "travelFeeCents", rating_avg as "ratingAvg",
-      rating_count as "ratingCount", time_zone as "timeZone", availability,
+      rating_count as "ratingCount", time_zone as "timeZone",
+      availability -> 'blackouts' as blackouts, availability -> 'timeOff' as "timeOff", rules,
       array(
         select id from photos where owner_id = user_id and kind = 'portfolio'
         order by sequence_number limit 5
       ) as "portfolioIds",
-      array(select service from (
-        select id, category, name, price_cents as "priceCents", duration_min as "durationMin"
+      array(
+        select json_build_array(id, category, name, price_cents, duration_min)
         from services where stylist_id = user_id and active order by sequence_number
-      ) as service) as services
+      ) as services
   ) as details) as details
 from stylist_profiles
 join users on users.id = user_id
--- Working ranges in wall-clock minutes from Sunday 00:00, over two weeks so that a search can wrap.
+-- Wall-clock minutes from Sunday 00:00, over two weeks so that a search can wrap.
 cross join lateral (
-  select array_agg(lower(working)::smallint order by working) as opening_minutes,
-    array_agg(upper(working)::smallint order by working) as closing_minutes
-  from unnest((
-    select range_agg(int4range(day * 1440 + "startMin", day * 1440 + "endMin"))
-    from jsonb_to_recordset(availability -> 'rules') as rule(weekday int, "startMin" int, "endMin" int),
-      unnest(array[weekday, weekday + 7]) as day
-  )) as working
+  select coalesce(range_agg(int4range(day * 1440 + "startMin", day * 1440 + "endMin")), '{}')
+      as weekly_hours,
+    coalesce(array_agg(array[weekday, "startMin", "endMin"]) filter (where day < 7), '{}') as rules
+  from jsonb_to_recordset(availability -> 'rules') as rule(weekday int, "startMin" int, "endMin" int),
+    unnest(array[weekday, weekday + 7]) as day
 ) as hours
--- Element 1 summarises all services and the others one category each, null where there is none.
+-- Minutes from each weekday's midnight. On a day off, the opening is that of the next working day.
 cross join lateral (
-  select array_agg(lowest_price order by ordinal) as lowest_prices,
+  select array_agg(coalesce(opening - midnight, 32767)::smallint order by midnight) as openings,
+    array_agg(coalesce(closing - midnight, -32767)::smallint order by midnight) as closings
+  from generate_series(0, 6 * 1440, 1440) as midnight,
+    lower(weekly_hours * int4multirange(int4range(midnight, null))) as opening,
+    upper(weekly_hours * int4multirange(int4range(midnight, midnight + 1440))) as closing
+) as days
+-- Element 1 summarises all services and the others one category each.
+cross join lateral (
+  select array_agg(coalesce(lowest_price, 2147483647) order by ordinal) as lowest_prices,
     array_agg(shortest[1]::smallint order by ordinal) as shortest_durations,
     array_agg(shortest[2] order by ordinal) as shortest_service_prices
   from (
@@ -75,16 +86,20 @@ cross join lateral (
   ) as offer
 ) as offers
 where status = 'approved' and base_lat is not null and base_lng is not null
-  and lowest_prices[1] is not null;
+  and shortest_durations[1] is not null;
 
--- Frequent vacuums keep the visibility map current, on which index-only scans depend.
-create table stylist_listings with (autovacuum_vacuum_scale_factor = 0.005)
-  as select * from stylist_listing_sources;
+create table stylist_listings as select * from stylist_listing_sources;
 alter table stylist_listings add primary key (stylist_id);
 create index stylist_listings_time_zone on stylist_listings (time_zone);
-create index stylist_listings_search on stylist_listings using gist (pin, coverage_box) include (
-  stylist_id, base, radius_km, rating_avg, time_zone, search_name, opening_minutes, closing_minutes,
-  lowest_prices, shortest_durations, shortest_service_prices
+-- Every sort and filter is a key, so a search reads only the rows that it is likely to return.
+-- The first key only decides how pages split: by base, which keeps neighbouring pins together.
+create index stylist_listings_search on stylist_listings using gist (
+  center(coverage_box), coverage_box, rating_avg, hashtext(time_zone),
+  (lowest_prices[1]), (lowest_prices[2]), (lowest_prices[3]),
+  (lowest_prices[4]), (lowest_prices[5]), (lowest_prices[6]),
+  (openings[1]), (openings[2]), (openings[3]), (openings[4]), (openings[5]), (openings[6]), (openings[7]),
+  (closings[1]), (closings[2]), (closings[3]), (closings[4]), (closings[5]), (closings[6]), (closings[7]),
+  pin, search_name gist_trgm_ops
 );
 
 -- The trigger's argument names the column that holds the stylist's id.
