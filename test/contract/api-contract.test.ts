@@ -18,7 +18,6 @@ import { serviceSchema } from '@hearthcut/core/schemas/services';
 import { stylistSettingsSchema } from '@hearthcut/core/schemas/stylist-settings';
 import { browsePageSchema, stylistProfileSchema } from '@hearthcut/core/schemas/stylists';
 import { describe, expect } from 'vitest';
-import type { ZodType } from 'zod';
 import { DECLINING_CARD_NUMBER } from '../../dev/server/card-processor';
 import { browse, browseNames } from '../support/browse';
 import {
@@ -39,21 +38,10 @@ import {
   setStatus,
 } from '../support/visits';
 import { API_TESTS } from './api-tests';
+import { expectRefusal, parseReply } from './reply-assertions';
 import { SECONDARY_READS } from './secondary-reads';
 
 const PHONE = '+447700900199';
-
-/** Also fails on a field that `schema` does not declare. */
-async function parseReply<Reply>(schema: ZodType<Reply>, request: Promise<unknown>) {
-  const reply = await request;
-  const parsed = schema.parse(reply);
-  expect(reply).toEqual(parsed);
-  return parsed;
-}
-
-function expectRefusal(request: Promise<unknown>, status: number, code: string) {
-  return expect(request).rejects.toMatchObject({ status, code });
-}
 
 describe.each(API_TESTS)('the $name API', ({ test }) => {
   test('a code signs a new number in, and set-up gives it a role', async ({
