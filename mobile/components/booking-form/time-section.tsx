@@ -4,7 +4,7 @@ import { sumDurations } from '@hearthcut/core/durations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useVisitTime } from '../../hooks/use-visit-time';
-import { SlotPicker, SlotPickerSkeleton } from '../booking-parts/slot-picker';
+import { SlotPicker, SlotPickerSkeleton, type SlotSelection } from '../booking-parts/slot-picker';
 import { ChipGroup } from '../common/chip-group';
 import { QueryState } from '../common/query-state';
 import type { BookingFormState } from './use-booking-form';
@@ -20,6 +20,11 @@ export function TimeSection({ form, isRebook }: TimeSectionProps): ReactNode {
   const { t } = useTranslation('booking-form');
   const { getToday } = useVisitTime();
   const { draft, updateDraft } = form;
+
+  // Outside the render prop, where the React Compiler can keep it stable for the day tiles.
+  function selectSlot(slot: SlotSelection): void {
+    updateDraft({ slot });
+  }
 
   function renderWeekChips({ timeZone }: Slots): ReactNode {
     return (
@@ -43,7 +48,7 @@ export function TimeSection({ form, isRebook }: TimeSectionProps): ReactNode {
           slots={slots}
           durationMin={sumDurations(form.quote.items)}
           selection={draft.slot}
-          onChange={(slot) => updateDraft({ slot })}
+          onChange={selectSlot}
           shortcuts={isRebook && renderWeekChips(slots)}
           isCollapsible
         />

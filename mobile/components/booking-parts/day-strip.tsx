@@ -1,6 +1,6 @@
 import type { Slots } from '@hearthcut/core/schemas/availability';
 import { formatDate } from '@hearthcut/core/time-format';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -8,6 +8,37 @@ import { ChoiceTile } from '../common/choice-tile';
 
 /** How many days stay visible before the selected one. */
 const LEADING_DAY_COUNT = 2;
+
+interface DayTileProps {
+  date: string;
+  /** Replaces the weekday. */
+  overline?: string;
+  isSelected: boolean;
+  isDisabled: boolean;
+  onSelect: (date: string) => void;
+}
+
+/** Memoised so that a day change renders two tiles: the React Compiler caches a list only whole. */
+const DayTile = memo(function DayTile({
+  date,
+  overline,
+  isSelected,
+  isDisabled,
+  onSelect,
+}: DayTileProps): ReactNode {
+  return (
+    <ChoiceTile
+      overline={overline ?? formatDate(date, 'weekday')}
+      label={String(new Date(date).getUTCDate())}
+      accessibilityLabel={formatDate(date, 'long')}
+      tone="go"
+      isSelected={isSelected}
+      isDisabled={isDisabled}
+      onPress={() => onSelect(date)}
+      className="min-w-13"
+    />
+  );
+});
 
 interface DayStripProps {
   days: Slots['days'];
@@ -43,16 +74,13 @@ export function DayStrip({ days, today, selectedDate, onSelect }: DayStripProps)
         className="flex-row gap-2"
       >
         {days.map(({ date, starts }) => (
-          <ChoiceTile
+          <DayTile
             key={date}
-            overline={date === today ? t('common:time.today') : formatDate(date, 'weekday')}
-            label={String(new Date(date).getUTCDate())}
-            accessibilityLabel={formatDate(date, 'long')}
-            tone="go"
+            date={date}
+            overline={date === today ? t('common:time.today') : undefined}
             isSelected={date === selectedDate}
             isDisabled={starts.length === 0}
-            onPress={() => onSelect(date)}
-            className="min-w-13"
+            onSelect={onSelect}
           />
         ))}
       </View>

@@ -46,6 +46,10 @@ export function SlotPicker({
   const { t } = useTranslation('booking-parts');
   const { getToday, getZoneLabel, formatVisitTime } = useVisitTime();
 
+  function selectDay(date: string): void {
+    onChange({ date, startAt: null });
+  }
+
   const freeDays = days.filter(({ starts }) => starts.length > 0);
   const day = freeDays.find(({ date }) => date >= (selection.date ?? '')) ?? freeDays.at(-1);
   if (!day) {
@@ -80,13 +84,13 @@ export function SlotPicker({
         days={days}
         today={getToday(timeZone)}
         selectedDate={day.date}
-        onSelect={(date) => onChange({ date, startAt: null })}
+        onSelect={selectDay}
       />
       <View className="pt-2">
         <SectionHeader size="small" title={t('slots.time')} detail={timeDetail ?? undefined} />
       </View>
       <TimeGrid
-        key={day.date}
+        date={day.date}
         starts={day.starts}
         timeZone={timeZone}
         selectedStart={startAt}

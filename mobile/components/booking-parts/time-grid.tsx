@@ -15,6 +15,7 @@ function sliceRows(starts: string[], selectedIndex: number, columnCount: number)
 }
 
 interface TimeGridProps {
+  date: string;
   starts: string[];
   timeZone: string;
   selectedStart: string | undefined;
@@ -24,6 +25,7 @@ interface TimeGridProps {
 }
 
 export function TimeGrid({
+  date,
   starts,
   timeZone,
   selectedStart,
@@ -32,12 +34,13 @@ export function TimeGrid({
 }: TimeGridProps): ReactNode {
   const { t } = useTranslation('booking-parts');
   const { fontScale } = useWindowDimensions();
-  const [isExpanded, setIsExpanded] = useState(!isCollapsible);
+  const [expandedDate, setExpandedDate] = useState<string>();
 
   const columnCount = Math.min(COLUMN_COUNT, Math.round(COLUMN_COUNT / fontScale));
   // The button that expands the grid takes a row itself.
   const isLong = starts.length > (COLLAPSED_ROW_COUNT + 1) * columnCount;
-  const isCollapsed = selectedStart !== undefined && isLong && !isExpanded;
+  const isCollapsed =
+    isCollapsible && isLong && selectedStart !== undefined && expandedDate !== date;
   const visibleStarts = isCollapsed
     ? sliceRows(starts, starts.indexOf(selectedStart), columnCount)
     : starts;
@@ -45,8 +48,9 @@ export function TimeGrid({
   return (
     <>
       <View role="radiogroup" aria-label={t('slots.time')} className="-m-1 flex-row flex-wrap">
-        {visibleStarts.map((start) => (
-          <View key={start} className="p-1" style={{ width: `${Math.floor(100 / columnCount)}%` }}>
+        {visibleStarts.map((start, index) => (
+          // Keyed by index, so that a day change relabels the native views instead of replacing them.
+          <View key={index} className="p-1" style={{ width: `${Math.floor(100 / columnCount)}%` }}>
             <ChoiceTile
               label={toWallClock(start, timeZone).time}
               labelVariant="body"
@@ -62,7 +66,7 @@ export function TimeGrid({
           label={t('slots.showAll', { count: starts.length })}
           icon="chevron-down"
           variant="link"
-          onPress={() => setIsExpanded(true)}
+          onPress={() => setExpandedDate(date)}
           className="-mb-3 -mt-1"
         />
       )}
