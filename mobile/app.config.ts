@@ -19,6 +19,8 @@ const PERMISSION_TEXTS = {
     'Hearthcut shows your client where you are while you’re on the way to them, even when the app is closed. Sharing stops when you arrive.',
   photos: 'Hearthcut uses the photos you choose for your profile, portfolio or licence.',
   camera: 'Hearthcut uses the camera to take photos for your profile, portfolio or licence.',
+  // Never shown, but App Store Connect requires it because expo-location links Core Motion.
+  motion: 'Hearthcut doesn’t use your motion or fitness activity.',
 };
 
 /** Suffixes of Apple's `NSPrivacyCollectedDataType` values, by App Store category. */
@@ -105,7 +107,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: PERMISSION_TEXTS.location,
         locationAlwaysAndWhenInUsePermission: PERMISSION_TEXTS.backgroundLocation,
         locationAlwaysPermission: PERMISSION_TEXTS.backgroundLocation,
-        motionUsagePermission: false,
+        motionUsagePermission: PERMISSION_TEXTS.motion,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
         androidForegroundServiceIcon: NOTIFICATION_ICON,
