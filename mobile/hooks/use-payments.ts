@@ -6,7 +6,7 @@ import { useAppDispatch } from '../store/hooks';
 
 /** `savePaymentMethod` and `charge` reject with an `ApiError`, or resolve once the cache is current. */
 interface Payments {
-  /** Opens the processor's card page. Resolves to null if the user closes it. */
+  /** Opens the processor's card page. Resolves to null if it is closed with no card saved. */
   savePaymentMethod: () => Promise<PaymentMethod | null>;
   /** `bookingId` and `attempt` form the idempotency key, so repeating a call never charges twice. */
   charge: (
@@ -33,8 +33,13 @@ export function usePayments(): Payments {
   return {
     async savePaymentMethod() {
       const { setupId, url } = await dispatch(beginCardSetup.initiate()).unwrap();
-      if ((await cardPage.openCardPage(url)) === 'dismissed') return null;
-      const paymentMethod = await dispatch(finishCardSetup.initiate(setupId)).unwrap();
+      const pageResult = await cardPage.openCardPage(url);
+      // Android can report a dismissal although the card was saved, so the server decides.
+      const { data: paymentMethod, error } = await dispatch(finishCardSetup.initiate(setupId));
+      if (!paymentMethod) {
+        if (pageResult === 'dismissed') return null;
+        throw error;
+      }
       await dispatch(listPaymentMethods.initiate(undefined, REFETCH_ONCE));
       return paymentMethod;
     },
