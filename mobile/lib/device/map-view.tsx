@@ -5,12 +5,12 @@ import NativeMapView, { Circle, Marker, type LatLng, type Provider } from 'react
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../../constants/theme';
 import { toCoordinates, toPoint } from './coordinates';
+import { CustomMarker } from './custom-marker';
 import { calculateMapBounds, FIT_MARGIN_PX, NO_PADDING } from './map-bounds';
 import { GOOGLE_MAP_STYLE, mapColors, mapContainerStyles } from './map-style';
 import type { EdgePadding, MapViewProps } from './ports';
 
 const MAP_PROVIDER: Provider = Constants.expoConfig?.extra?.mapProvider;
-const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const FIT_MARGINS: EdgePadding = {
   top: FIT_MARGIN_PX,
   right: FIT_MARGIN_PX,
@@ -90,17 +90,7 @@ export function MapView({
           />
         )}
         {markers.map((marker) => (
-          <Marker
-            key={marker.id}
-            coordinate={toCoordinates(marker.point)}
-            anchor={CENTER_ANCHOR}
-            accessibilityRole={marker.onPress ? 'button' : 'image'}
-            accessibilityLabel={marker.accessibilityLabel}
-            stopPropagation
-            onPress={() => marker.onPress?.()}
-          >
-            {marker.children}
-          </Marker>
+          <CustomMarker key={marker.id} marker={marker} />
         ))}
         {pin?.point && (
           <Marker
