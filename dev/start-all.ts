@@ -17,7 +17,8 @@ const bundler = await execa('expo', ['start', '--port', String(appPort)], {
   env: {
     EXPO_PUBLIC_API_URL: api.url,
     REACT_NATIVE_PACKAGER_HOSTNAME: hostname,
-    EXPO_OFFLINE: '1',
+    // Offline mode omits the Expo account from the manifest, and Expo Go on an iPhone requires it.
+    ...(hostname === '127.0.0.1' && { EXPO_OFFLINE: '1' }),
     EXPO_UNSTABLE_HEADLESS: '1',
     EXPO_NO_TELEMETRY: '1',
   },
