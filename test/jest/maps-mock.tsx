@@ -4,6 +4,7 @@ import { View, type ViewProps } from 'react-native';
 /** react-native-maps ships no mock. These views keep their props, so tests can fire their events. */
 
 export const fitToCoordinates = jest.fn();
+export const redrawMarker = jest.fn();
 
 export default class MapView extends Component<ViewProps> {
   fitToCoordinates = fitToCoordinates;
@@ -13,8 +14,12 @@ export default class MapView extends Component<ViewProps> {
   }
 }
 
-export function Marker(props: ViewProps) {
-  return <View accessible {...props} />;
+export class Marker extends Component<ViewProps> {
+  redraw = redrawMarker;
+
+  override render() {
+    return <View accessible {...this.props} />;
+  }
 }
 
 export function Circle(props: ViewProps) {
