@@ -66,11 +66,6 @@ export function PagedList<Item>({
     query.fetchNextPage();
   }
 
-  // A skeleton alone does not need `ScreenBody`, whose keyboard handling is slow to mount.
-  if (!header && !query.currentData && query.isFetching) {
-    return <View className="flex-1 gap-3 overflow-hidden px-4">{skeleton}</View>;
-  }
-
   if (items.length === 0) {
     return (
       <ScreenBody onRefresh={query.refetch}>
