@@ -29,5 +29,7 @@ for (const entry of CATALOGUE) {
 
     await screen.setViewport(NARROW_VIEWPORT);
     expect.soft(await listOverflowingElements(page), 'overflow at 320 points').toEqual([]);
+    await screen.setReplyMode('long-names');
+    expect.soft(await listOverflowingElements(page), 'overflow with long names').toEqual([]);
   });
 }

@@ -56,7 +56,7 @@ export const BUSINESS_ENTRIES = defineEntries('business', 'stylist', {
   licence: { path: '/business/licence', text: 'Licence verified', states: QUERY_STATES },
   'licence-new': { user: 'newStylist', path: '/business/licence', text: 'Licence needed' },
   services: { path: '/business/services', text: 'Balayage', states: LIST_STATES },
-  service: { path: '/business/service?id=:cutService', text: 'You keep', states: QUERY_STATES },
+  service: { path: '/business/service?id=:cutService', text: 'You earn', states: QUERY_STATES },
   'service-invalid': {
     path: '/business/service',
     steps: [pressButton('Save service')],

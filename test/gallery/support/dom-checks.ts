@@ -24,7 +24,7 @@ export function listOverflowingElements(page: Page) {
     .evaluateAll((elements) => {
       function canPanSideways(element: Element | null): boolean {
         if (!element) return false;
-        const isScroller = ['auto', 'scroll'].includes(getComputedStyle(element).overflowX);
+        const isScroller = getComputedStyle(element).overflow === 'auto hidden';
         const isMap = element.ariaLabel?.startsWith('Map ');
         return isScroller || isMap || canPanSideways(element.parentElement);
       }

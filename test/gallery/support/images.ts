@@ -17,10 +17,7 @@ interface GridOptions {
 }
 
 /** Lays `images` out in a grid. */
-export function joinImages(
-  images: (string | Buffer)[],
-  { columnCount, gap, background }: GridOptions,
-) {
+export function joinImages(images: Buffer[], { columnCount, gap, background }: GridOptions) {
   // sharp refuses to join a single image.
   if (images.length === 1) return sharp(images[0]);
   const across = Math.min(columnCount, images.length);
