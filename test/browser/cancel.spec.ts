@@ -53,7 +53,7 @@ test('cancelling an unaccepted request says when it would lapse for free', async
   await page.getByRole('button', { name: 'Cancel · £20 fee' }).click();
 
   await expect(page.getByRole('dialog')).toContainText(
-    'by 10:00, the request lapses and costs you nothing',
+    'by 10:00, the request expires and costs you nothing',
   );
 });
 

@@ -34,7 +34,7 @@ test('a new client signs in with the texted code, sets up and reaches Home', asy
   await expect(page).toHaveURL('/home');
 });
 
-test('a new stylist is set up with the stylist role and reaches Today', async ({
+test('a new stylist is set up with the stylist role and is asked for a licence', async ({
   api,
   openApp,
 }) => {
@@ -42,7 +42,7 @@ test('a new stylist is set up with the stylist role and reaches Today', async ({
   const page = await openApp(user);
   await submitSetup(page, 'I’m a stylist', 'Lena Novak');
 
-  await expect(page).toHaveURL('/today');
+  await expect(page).toHaveURL('/business/licence');
   expect(await user.get('/me')).toMatchObject({ role: 'stylist', name: 'Lena Novak' });
 });
 

@@ -13,13 +13,13 @@ test('a new service shows what the client pays and what the stylist keeps', asyn
   await page.getByRole('textbox', { name: 'Price' }).fill('£19,95');
   await page.getByLabel('Length in minutes').fill('30');
   await expect(page.getByRole('group', { name: 'Price breakdown' })).toContainText(
-    'Client pays£26.95You keep£24.95',
+    'Client pays£26.95You earn£24.95',
   );
 
   await page.getByRole('button', { name: 'Save service' }).click();
 
   await expect(page.getByRole('button', { name: 'Beard trim' })).toContainText(
-    'Client pays £26.95 · you keep £24.95',
+    'Client pays £26.95 · you earn £24.95',
   );
 });
 

@@ -26,7 +26,7 @@ export function PrivacyScreen(): ReactNode {
       <ScreenBody>
         <SectionHeader title={t('privacy.collected.title')} />
         <Text color="secondary">{t('privacy.collected.intro')}</Text>
-        <RowGroup>
+        <RowGroup role="group" aria-label={t('privacy.collected.title')} tabIndex={0}>
           {COLLECTED_DATA.map(({ name, icon }) => (
             <ListRow
               key={name}
@@ -37,7 +37,7 @@ export function PrivacyScreen(): ReactNode {
           ))}
         </RowGroup>
         <SectionHeader title={t('privacy.visibility.title')} />
-        <RowGroup>
+        <RowGroup role="group" aria-label={t('privacy.visibility.title')} tabIndex={0}>
           {(role === 'client' || role === 'stylist') &&
             BOOKING_STAGES.map((stage) => (
               <ListRow

@@ -91,6 +91,7 @@ export function AddressForm({ address, isFirstAddress }: AddressFormProps): Reac
           <FormError control={control} />
           <Button
             label={t('form.save')}
+            variant="go"
             size="large"
             isDisabled={!point}
             isLoading={isSubmitting}

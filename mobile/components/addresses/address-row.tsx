@@ -1,7 +1,6 @@
 import type { Address } from '@hearthcut/core/schemas/addresses';
 import type { ReactNode } from 'react';
 import { ListRow } from '../common/list-row';
-import { Skeleton, SkeletonRow } from '../common/skeleton';
 
 interface AddressRowProps {
   address: Address;
@@ -19,13 +18,5 @@ export function AddressRow({ address, isSelected, onPress }: AddressRowProps): R
       isSelected={isSelected}
       onPress={onPress}
     />
-  );
-}
-
-export function AddressRowsSkeleton(): ReactNode {
-  return (
-    <Skeleton repeatCount={2}>
-      <SkeletonRow />
-    </Skeleton>
   );
 }

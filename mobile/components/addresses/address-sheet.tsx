@@ -7,8 +7,9 @@ import { Button } from '../common/button';
 import { QueryState } from '../common/query-state';
 import { RowGroup } from '../common/row-group';
 import { Sheet } from '../common/sheet';
+import { RowGroupSkeleton } from '../common/skeleton';
 import { Text } from '../common/text';
-import { AddressRow, AddressRowsSkeleton } from './address-row';
+import { AddressRow } from './address-row';
 
 interface AddressSheetProps extends PropsWithChildren {
   selectedId: string | null | undefined;
@@ -49,7 +50,7 @@ export function AddressSheet({
   if (addedAddress) return null;
   return (
     <Sheet title={t('sheet.title')} onClose={onClose}>
-      <QueryState query={query} skeleton={<AddressRowsSkeleton />}>
+      <QueryState query={query} skeleton={<RowGroupSkeleton rowCount={2} />}>
         {(addresses) =>
           addresses.length > 0 || children ? (
             <RowGroup role="radiogroup" aria-label={t('list.title')}>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useListAddressesQuery } from '../../store/api/addresses-api';
-import { Button } from '../common/button';
+import { Button, type ButtonProps } from '../common/button';
 import { EmptyState } from '../common/empty-state';
 import { IconButton } from '../common/icon-button';
 import { PinnedFooter } from '../common/pinned-footer';
@@ -12,18 +12,14 @@ import { QueryState } from '../common/query-state';
 import { RowGroup } from '../common/row-group';
 import { DetailScreen } from '../common/screen';
 import { ScreenBody } from '../common/screen-body';
+import { RowGroupSkeleton } from '../common/skeleton';
 import { Text } from '../common/text';
-import { AddressRow, AddressRowsSkeleton } from './address-row';
+import { AddressRow } from './address-row';
 import { useBrowseOrigin } from './use-browse-origin';
 
 function AddressList({ addresses }: { addresses: Address[] }): ReactNode {
   const { t } = useTranslation('addresses');
   const origin = useBrowseOrigin();
-  if (addresses.length === 0) {
-    return (
-      <EmptyState drawing="mapPin" title={t('list.emptyTitle')} message={t('list.emptyMessage')} />
-    );
-  }
   return (
     <>
       <Text color="secondary">{t('list.hint')}</Text>
@@ -53,24 +49,33 @@ function AddressList({ addresses }: { addresses: Address[] }): ReactNode {
 export function AddressesScreen(): ReactNode {
   const { t } = useTranslation('addresses');
   const query = useListAddressesQuery();
+  const addButton: ButtonProps = {
+    label: t('add'),
+    icon: 'plus',
+    requiresNetwork: true,
+    onPress: () => router.push('/client/address'),
+  };
+  const footer = Boolean(query.currentData?.length) && (
+    <PinnedFooter>
+      <Button size="large" {...addButton} />
+    </PinnedFooter>
+  );
   return (
     <DetailScreen title={t('list.title')}>
-      <ScreenBody
-        onRefresh={query.refetch}
-        footer={
-          <PinnedFooter>
-            <Button
-              label={t('add')}
-              icon="plus"
-              size="large"
-              requiresNetwork
-              onPress={() => router.push('/client/address')}
-            />
-          </PinnedFooter>
-        }
-      >
-        <QueryState query={query} skeleton={<AddressRowsSkeleton />}>
-          {(addresses) => <AddressList addresses={addresses} />}
+      <ScreenBody onRefresh={query.refetch} footer={footer}>
+        <QueryState query={query} skeleton={<RowGroupSkeleton rowCount={2} />}>
+          {(addresses) =>
+            addresses.length > 0 ? (
+              <AddressList addresses={addresses} />
+            ) : (
+              <EmptyState
+                drawing="mapPin"
+                title={t('list.emptyTitle')}
+                message={t('list.emptyMessage')}
+                action={addButton}
+              />
+            )
+          }
         </QueryState>
       </ScreenBody>
     </DetailScreen>

@@ -9,6 +9,7 @@ import { useDevice } from '../../lib/device/device-context';
 import { useLazyGeocodeAddressQuery } from '../../store/api/addresses-api';
 import { Banner } from '../common/banner';
 import { Button } from '../common/button';
+import { ButtonRow } from '../common/button-row';
 import { FieldError } from '../common/field-error';
 import { ListRow } from '../common/list-row';
 import { PermissionBanner } from '../common/permission-banner';
@@ -16,7 +17,7 @@ import { RowGroup } from '../common/row-group';
 import { SectionHeader } from '../common/section-header';
 import { Text } from '../common/text';
 import { TextField, type TextFieldProps } from '../common/text-field';
-import { PinMap, type MapFocus } from './pin-map';
+import { PinMap, PinMapPlaceholder, type MapFocus } from './pin-map';
 import { TownForm } from './town-form';
 
 /** Why the last lookup did not lead straight to the map. */
@@ -140,7 +141,7 @@ export function LocationPicker<Input extends FieldValues, Output>({
         returnKeyType={point ? 'done' : 'search'}
         onSubmitEditing={point ? undefined : findLine}
       />
-      <View className="flex-row flex-wrap gap-2">
+      <ButtonRow>
         <Button
           label={t('picker.find')}
           icon="magnify"
@@ -148,7 +149,6 @@ export function LocationPicker<Input extends FieldValues, Output>({
           isLoading={isFetching}
           requiresNetwork
           onPress={findLine}
-          className="grow"
         />
         <Button
           label={t('picker.usePosition')}
@@ -156,12 +156,12 @@ export function LocationPicker<Input extends FieldValues, Output>({
           variant="muted"
           isLoading={isLocating}
           onPress={findPosition}
-          className="grow"
         />
-      </View>
+      </ButtonRow>
       {issue && <LookupFollowUp issue={issue} onResolve={showMatches} />}
       {isPinOutdated && <Banner tone="warning" message={t('picker.lineChanged')} />}
       {focus && <PinMap focus={focus} point={point} radiusKm={radiusKm} onMove={movePin} />}
+      {!focus && !issue && <PinMapPlaceholder />}
       <FieldError message={errorMessage} />
       <Text variant="meta" color="secondary">
         {t('picker.credit')}

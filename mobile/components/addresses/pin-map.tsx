@@ -7,8 +7,10 @@ import { useDevice } from '../../lib/device/device-context';
 import { calculateCircleBounds } from '../../lib/device/map-bounds';
 import { Banner } from '../common/banner';
 import { Button } from '../common/button';
+import { Drawing } from '../common/drawing';
 import { IconLine } from '../common/icon-line';
 import { Tag } from '../common/tag';
+import { Text } from '../common/text';
 
 const MAP_STYLE = { height: 260 };
 
@@ -70,5 +72,18 @@ export function PinMap({ focus, point, radiusKm, onMove }: PinMapProps): ReactNo
         </IconLine>
       )}
     </>
+  );
+}
+
+/** Marks where the map will appear, until there is somewhere to show. */
+export function PinMapPlaceholder(): ReactNode {
+  const { t } = useTranslation('addresses');
+  return (
+    <View className="items-center gap-1 rounded-card border border-dashed border-outline px-6 py-8">
+      <Drawing name="mapPin" size={120} />
+      <Text color="secondary" className="max-w-64 text-center">
+        {t('picker.mapPlaceholder')}
+      </Text>
+    </View>
   );
 }

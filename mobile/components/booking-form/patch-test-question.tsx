@@ -19,14 +19,14 @@ export function PatchTestQuestion({
 }: PatchTestQuestionProps): ReactNode {
   const { t } = useTranslation('booking-form');
   return (
-    <View className="gap-2">
+    <View className="gap-3">
       <Banner
         tone="info"
         icon="flask-outline"
         title={t('patchTest.title')}
         message={t('patchTest.message', { name: stylistName })}
       />
-      <View>
+      <View className="gap-1">
         <SectionHeader size="small" title={t('patchTest.question')} />
         <ChipGroup
           label={t('patchTest.question')}

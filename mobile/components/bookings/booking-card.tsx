@@ -44,7 +44,7 @@ function UpcomingBookingButtons({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation('bookings');
   const isTracked = hasStatus(booking, TRACKED_STATUSES);
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row items-center gap-2">
       <Button
         label={t(isTracked ? 'actions.track' : 'actions.details')}
         icon={isTracked ? 'map-marker-path' : undefined}

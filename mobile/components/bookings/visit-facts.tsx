@@ -14,7 +14,7 @@ export function VisitFacts({ booking }: { booking: Booking }): ReactNode {
   return (
     <>
       <IconLine icon="map-marker-outline">{address?.line ?? booking.area}</IconLine>
-      {address?.notes ? <IconLine icon="door">{address.notes}</IconLine> : null}
+      {isActive && address?.notes ? <IconLine icon="door">{address.notes}</IconLine> : null}
       {notes ? <IconLine icon="note-text-outline">{notes}</IconLine> : null}
       {patchTest && (
         <IconLine icon="flask-outline">

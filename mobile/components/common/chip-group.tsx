@@ -3,6 +3,12 @@ import { ScrollView, View } from 'react-native';
 import { Chip } from './chip';
 import type { IconName } from './icon';
 
+const LAYOUTS = {
+  wrap: { row: 'flex-wrap gap-x-1.5', chip: 'max-w-full' },
+  scroll: { row: 'grow gap-x-1', chip: 'grow' },
+  segmented: { row: 'gap-x-2', chip: 'flex-1' },
+};
+
 export interface ChipOption<Value> {
   value: Value;
   label: string;
@@ -15,8 +21,8 @@ interface ChipGroupProps<Value> {
   options: readonly ChipOption<Value>[];
   value: NoInfer<Value> | null | undefined;
   onChange: (value: Value) => void;
-  /** `scroll` runs to the screen's edges; `segmented` shares the width equally. */
-  layout?: 'wrap' | 'scroll' | 'segmented';
+  /** `scroll` fills one line, and scrolls if it must; `segmented` shares the width equally. */
+  layout?: keyof typeof LAYOUTS;
 }
 
 /** A single choice among a few options. */
@@ -28,11 +34,7 @@ export function ChipGroup<Value>({
   layout = 'wrap',
 }: ChipGroupProps<Value>): ReactNode {
   const group = (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      className={`flex-row gap-x-1.5 ${layout === 'wrap' ? 'flex-wrap' : ''}`}
-    >
+    <View role="radiogroup" aria-label={label} className={`flex-row ${LAYOUTS[layout].row}`}>
       {options.map((option) => (
         <Chip
           key={option.label}
@@ -40,7 +42,8 @@ export function ChipGroup<Value>({
           icon={option.icon}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          className={layout === 'segmented' ? 'flex-1' : 'max-w-full'}
+          isDense={layout === 'scroll'}
+          className={LAYOUTS[layout].chip}
         />
       ))}
     </View>
@@ -52,7 +55,7 @@ export function ChipGroup<Value>({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-4 shrink-0 grow-0"
-      contentContainerClassName="px-4"
+      contentContainerClassName="grow px-4"
     >
       {group}
     </ScrollView>

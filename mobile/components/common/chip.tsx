@@ -13,6 +13,8 @@ interface ChipProps {
   trailingIcon?: IconName;
   accessibilityLabel?: string;
   isDisabled?: boolean;
+  /** Narrows the padding, for a row that should fit the screen. */
+  isDense?: boolean;
   className?: string;
 }
 
@@ -24,6 +26,7 @@ export function Chip({
   trailingIcon,
   accessibilityLabel,
   isDisabled = false,
+  isDense = false,
   className = '',
 }: ChipProps): ReactNode {
   const surface = isSelected ? 'border-accent bg-accent' : 'border-outline';
@@ -38,7 +41,7 @@ export function Chip({
       className={`justify-center py-1 ${isDisabled ? 'opacity-40' : ''} ${className}`}
     >
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-1 rounded-full border px-3 py-1 ${surface}`}
+        className={`min-h-9 flex-row items-center justify-center gap-1 rounded-full border py-1 ${isDense ? 'px-2' : 'px-3'} ${surface}`}
       >
         {icon && <Icon name={icon} size={16} color={iconColor} />}
         <Text color={isSelected ? 'ground' : 'text'} isBold className="shrink text-center">

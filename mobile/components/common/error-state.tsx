@@ -13,6 +13,7 @@ export function ErrorState({
   const { t } = useTranslation();
   const [isRetrying, setIsRetrying] = useState(false);
   const apiError = toApiError(error);
+  const isConnectionError = apiError.code === 'offline' || apiError.code === 'timeout';
 
   async function retryQuery(): Promise<void> {
     setIsRetrying(true);
@@ -30,7 +31,7 @@ export function ErrorState({
     <EmptyState drawing="search" title={apiError.message} action={action} />
   ) : (
     <EmptyState
-      drawing="offline"
+      drawing={isConnectionError ? 'offline' : 'scissors'}
       title={t('errors.loadFailed')}
       message={apiError.message}
       action={action}

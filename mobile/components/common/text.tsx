@@ -7,7 +7,7 @@ export type TextVariant = keyof typeof fontSizes;
 const BOLD_VARIANTS: readonly TextVariant[] = ['header', 'section', 'hero', 'wordmark'];
 
 /** WCAG asks for 200%. The largest iOS sizes go beyond what a phone's width can lay out. */
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

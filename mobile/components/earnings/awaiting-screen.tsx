@@ -3,12 +3,12 @@ import { formatDate } from '@hearthcut/core/time-format';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListAwaitingEarningsInfiniteQuery } from '../../store/api/earnings-api';
-import { Banner } from '../common/banner';
 import { EmptyState } from '../common/empty-state';
 import { PagedList } from '../common/paged-list';
 import { DetailScreen } from '../common/screen';
 import { SectionHeader } from '../common/section-header';
-import { Skeleton, SkeletonRow } from '../common/skeleton';
+import { ListSkeleton } from '../common/skeleton';
+import { Text } from '../common/text';
 import { EntryRow } from './entry-row';
 
 function renderEntry(entry: EarningsEntry, previousEntry: EarningsEntry | undefined): ReactNode {
@@ -32,12 +32,8 @@ export function AwaitingScreen(): ReactNode {
         getKey={(entry) => entry.id}
         renderItem={renderEntry}
         estimatedItemHeight={80}
-        header={<Banner tone="info" message={t('awaiting.explanation')} />}
-        skeleton={
-          <Skeleton repeatCount={5}>
-            <SkeletonRow />
-          </Skeleton>
-        }
+        header={<Text color="secondary">{t('awaiting.explanation')}</Text>}
+        skeleton={<ListSkeleton rowCount={5} />}
         emptyState={<EmptyState drawing="check" title={t('awaiting.empty')} />}
       />
     </DetailScreen>

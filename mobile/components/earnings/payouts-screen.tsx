@@ -4,7 +4,7 @@ import { useGetEarningsQuery, useListPayoutsInfiniteQuery } from '../../store/ap
 import { EmptyState } from '../common/empty-state';
 import { PagedList } from '../common/paged-list';
 import { DetailScreen } from '../common/screen';
-import { Skeleton, SkeletonRow } from '../common/skeleton';
+import { ListSkeleton } from '../common/skeleton';
 import { PayoutRow } from './payout-row';
 import { PayoutTotals } from './payout-totals';
 
@@ -21,11 +21,7 @@ export function PayoutsScreen(): ReactNode {
         estimatedItemHeight={66}
         separator="rule"
         header={summary && <PayoutTotals summary={summary} />}
-        skeleton={
-          <Skeleton repeatCount={5}>
-            <SkeletonRow />
-          </Skeleton>
-        }
+        skeleton={<ListSkeleton rowCount={5} />}
         emptyState={
           <EmptyState
             drawing="wallet"

@@ -22,6 +22,14 @@ export function WeekChart({ days, selectedDate, onSelect }: WeekChartProps): Rea
   const maxCents = Math.max(1, ...days.map((day) => day.amountCents));
   return (
     <View role="radiogroup" aria-label={t('week.chart')} className="-mx-2 min-h-44 flex-row">
+      {days.every((day) => day.amountCents === 0) && (
+        <Text
+          color="secondary"
+          className="pointer-events-none absolute inset-x-4 top-12 text-center"
+        >
+          {t('week.empty')}
+        </Text>
+      )}
       {days.map(({ date, amountCents }) => {
         const isSelected = date === selectedDate;
         const labelColor = isSelected ? 'text' : 'secondary';

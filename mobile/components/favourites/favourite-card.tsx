@@ -64,7 +64,7 @@ export function FavouriteCard({ favourite }: { favourite: Favourite }): ReactNod
             <Button
               label={t('profile')}
               accessibilityLabel={t('profileOf', { name })}
-              variant="muted"
+              variant="outline"
               onPress={() => openStylistProfile(id)}
             />
             <Button

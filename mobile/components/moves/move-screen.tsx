@@ -24,6 +24,7 @@ import { PinnedFooter } from '../common/pinned-footer';
 import { QueryState } from '../common/query-state';
 import { DetailScreen } from '../common/screen';
 import { ScreenBody } from '../common/screen-body';
+import { SkeletonRow } from '../common/skeleton';
 import { Text } from '../common/text';
 import { LateCancelNotice } from './late-cancel-notice';
 
@@ -103,6 +104,9 @@ export function MoveScreen(): ReactNode {
         query={query}
         skeleton={
           <ScreenBody>
+            <Card variant="raised">
+              <SkeletonRow />
+            </Card>
             <SlotPickerSkeleton />
           </ScreenBody>
         }

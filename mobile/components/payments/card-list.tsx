@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconLine } from '../common/icon-line';
 import { ListRow } from '../common/list-row';
 import { RowGroup } from '../common/row-group';
-import { Skeleton, SkeletonBlock } from '../common/skeleton';
-import { Tag } from '../common/tag';
+import { Text } from '../common/text';
 import { formatCard } from './cards';
 
 interface CardListProps {
@@ -26,7 +25,7 @@ export function CardList({ cards, selectedId, onPress }: CardListProps): ReactNo
               key={card.id}
               icon="credit-card-outline"
               title={formatCard(card)}
-              trailing={card.isDefault && <Tag>{t('card.default')}</Tag>}
+              trailing={card.isDefault && <Text color="secondary">{t('card.default')}</Text>}
               isSelected={selectedId ? card.id === selectedId : undefined}
               onPress={() => onPress(card)}
             />
@@ -37,13 +36,5 @@ export function CardList({ cards, selectedId, onPress }: CardListProps): ReactNo
         {t('card.security')}
       </IconLine>
     </>
-  );
-}
-
-export function CardListSkeleton(): ReactNode {
-  return (
-    <Skeleton repeatCount={2}>
-      <SkeletonBlock className="h-12" />
-    </Skeleton>
   );
 }

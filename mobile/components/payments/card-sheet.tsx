@@ -5,7 +5,8 @@ import { useListPaymentMethodsQuery } from '../../store/api/payments-api';
 import { Button } from '../common/button';
 import { QueryState } from '../common/query-state';
 import { Sheet } from '../common/sheet';
-import { CardList, CardListSkeleton } from './card-list';
+import { RowGroupSkeleton } from '../common/skeleton';
+import { CardList } from './card-list';
 import { useAddCardButton } from './use-add-card-button';
 
 interface CardSheetProps {
@@ -27,7 +28,7 @@ export function CardSheet({ selectedId, onSelect, onClose }: CardSheetProps): Re
 
   return (
     <Sheet title={t('card.choose')} onClose={onClose}>
-      <QueryState query={query} skeleton={<CardListSkeleton />}>
+      <QueryState query={query} skeleton={<RowGroupSkeleton rowCount={2} />}>
         {(cards) => <CardList cards={cards} selectedId={selectedId} onPress={selectCard} />}
       </QueryState>
       <Button variant="outline" {...addCardButton} />

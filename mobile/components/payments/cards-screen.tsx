@@ -9,7 +9,8 @@ import { PinnedFooter } from '../common/pinned-footer';
 import { QueryState } from '../common/query-state';
 import { DetailScreen } from '../common/screen';
 import { ScreenBody } from '../common/screen-body';
-import { CardList, CardListSkeleton } from './card-list';
+import { RowGroupSkeleton } from '../common/skeleton';
+import { CardList } from './card-list';
 import { CardOptionsSheet } from './card-options-sheet';
 import { useAddCardButton } from './use-add-card-button';
 
@@ -51,7 +52,7 @@ export function CardsScreen(): ReactNode {
         query={query}
         skeleton={
           <ScreenBody>
-            <CardListSkeleton />
+            <RowGroupSkeleton rowCount={2} />
           </ScreenBody>
         }
       >

@@ -61,6 +61,7 @@ function ReviewForm({ booking }: { booking: Booking }): ReactNode {
         <PinnedFooter note={t('write.note')}>
           <Button
             label={t('write.submit')}
+            variant="go"
             size="large"
             isLoading={isSubmitting}
             requiresNetwork

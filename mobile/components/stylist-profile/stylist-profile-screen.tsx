@@ -49,9 +49,10 @@ function TopBar({ profile, isSolid }: { profile?: StylistProfile; isSolid: boole
   const isClient = useRole() === 'client';
   return (
     <View
-      className={`absolute inset-x-0 top-0 flex-row items-center gap-3 px-4 pb-2 ${isSolid ? 'bg-ground' : ''}`}
+      className="absolute inset-x-0 top-0 flex-row items-center gap-3 px-4 pb-2"
       style={[styles.topBar, { paddingTop: top + spacing.small }]}
     >
+      {isSolid && <View className="absolute inset-0 border-b border-hairline bg-ground" />}
       <BackButton variant="floating" />
       {isSolid && (
         <Text variant="header" numberOfLines={1} className="flex-1">

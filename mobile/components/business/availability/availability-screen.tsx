@@ -17,7 +17,7 @@ import { PinnedFooter } from '../../common/pinned-footer';
 import { QueryState } from '../../common/query-state';
 import { DetailScreen } from '../../common/screen';
 import { ScreenBody } from '../../common/screen-body';
-import { Skeleton, SkeletonBlock } from '../../common/skeleton';
+import { RowGroupSkeleton } from '../../common/skeleton';
 import { getBasePoint } from '../base-point';
 import { ClashBanner } from '../clash-banner';
 import { BlockedDates } from './blocked-dates';
@@ -111,9 +111,7 @@ export function AvailabilityScreen(): ReactNode {
   );
   const skeleton = (
     <ScreenBody>
-      <Skeleton repeatCount={7}>
-        <SkeletonBlock className="h-11" />
-      </Skeleton>
+      <RowGroupSkeleton rowCount={7} />
     </ScreenBody>
   );
   return (

@@ -15,9 +15,9 @@ export function PickerTile({ label, value, onPress }: PickerTileProps): ReactNod
   return (
     <Touchable
       onPress={() => onPress()}
-      className="flex-row items-center gap-2 rounded-card bg-field px-3 py-2"
+      className="flex-row items-center justify-between gap-2 rounded-card bg-field px-3 py-2"
     >
-      <View className="flex-1">
+      <View className="shrink">
         <Text variant="meta" color="secondary">
           {label}
         </Text>

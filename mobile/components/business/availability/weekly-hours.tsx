@@ -2,16 +2,18 @@ import { LIMITS } from '@hearthcut/core/limits';
 import type { AvailabilityRule } from '@hearthcut/core/schemas/availability';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../common/icon-button';
 import { RowGroup } from '../../common/row-group';
 import { SectionHeader } from '../../common/section-header';
 import { Switch } from '../../common/switch';
-import { Text } from '../../common/text';
+import { MAX_FONT_SCALE, Text } from '../../common/text';
 import { Touchable } from '../../common/touchable';
 import { formatTimeZone } from '../time-zones';
 import { HoursSheet } from './hours-sheet';
 import { DEFAULT_WORKING_RANGE, formatRange, getDayRules, replaceDayRanges } from './weekly-rules';
+
+const DAY_LABEL_WIDTH = 36;
 
 const DAYS = [
   { weekday: 1, name: 'monday' },
@@ -38,6 +40,7 @@ function WeekdayRow({
   onChange,
 }: RulesProps & (typeof DAYS)[number]): ReactNode {
   const { t } = useTranslation('business');
+  const { fontScale } = useWindowDimensions();
   const [openRangeIndex, setOpenRangeIndex] = useState<number | null>(null);
   const dayName = t(`weekdays.${name}.long`);
   const dayRules = getDayRules(rules, weekday);
@@ -53,7 +56,12 @@ function WeekdayRow({
     <View role="group" aria-label={dayName} className="flex-row items-start gap-2 py-1">
       <View className="flex-row items-center gap-2">
         <Switch label={t('hours.works', { day: dayName })} isOn={isWorking} onChange={setWorking} />
-        <Text variant="row" color={isWorking ? 'text' : 'secondary'} isBold className="min-w-9">
+        <Text
+          variant="row"
+          color={isWorking ? 'text' : 'secondary'}
+          isBold
+          style={{ minWidth: DAY_LABEL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }}
+        >
           {t(`weekdays.${name}.short`)}
         </Text>
       </View>
@@ -62,7 +70,7 @@ function WeekdayRow({
           <Touchable
             key={rule.startMin}
             onPress={() => setOpenRangeIndex(index)}
-            className="justify-center"
+            className="justify-center py-1"
           >
             <View className="rounded-card bg-field px-2 py-2">
               <Text isBold>{formatRange(rule)}</Text>

@@ -16,7 +16,7 @@ import { RowGroup } from '../../common/row-group';
 import { DetailScreen } from '../../common/screen';
 import { ScreenBody } from '../../common/screen-body';
 import { SectionHeader } from '../../common/section-header';
-import { Skeleton, SkeletonBlock } from '../../common/skeleton';
+import { RowGroupSkeleton } from '../../common/skeleton';
 import { Text } from '../../common/text';
 import { ClashBanner } from '../clash-banner';
 import { usePriceListQuery, type PriceList } from './use-price-list-query';
@@ -65,7 +65,7 @@ function ServiceList({ services, travelFeeCents }: PriceList): ReactNode {
           drawing="scissors"
           title={t('services.empty.title')}
           message={t('services.empty.message')}
-          action={{ label: t('services.add'), onPress: openNewService }}
+          action={{ label: t('services.add'), icon: 'plus', onPress: openNewService }}
         />
       </ScreenBody>
     );
@@ -117,9 +117,7 @@ export function ServicesScreen(): ReactNode {
   const query = usePriceListQuery();
   const skeleton = (
     <ScreenBody>
-      <Skeleton repeatCount={5}>
-        <SkeletonBlock className="h-16" />
-      </Skeleton>
+      <RowGroupSkeleton rowCount={5} />
     </ScreenBody>
   );
   return (
