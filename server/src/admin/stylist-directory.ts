@@ -15,7 +15,22 @@ import { createNotFoundError, toContainsPattern } from '../database/rows';
 import { getAvatarUrl } from '../photos/photo-urls';
 import { getLicence, type StylistRow } from '../stylists/stylist-rows';
 
-type DirectoryRow = StylistRow & PartyRow & Pick<AdminStylist, 'licenceDuplicates'>;
+const PROFILE_COLUMNS = [
+  'sequenceNumber',
+  'status',
+  'rejectReason',
+  'ownEquipment',
+  'ratingAvg',
+  'ratingCount',
+  'licenceNumber',
+  'licenceRegion',
+  'licencePhotoId',
+  'licenceSubmittedAt',
+] as const;
+
+type DirectoryRow = Pick<StylistRow, (typeof PROFILE_COLUMNS)[number]> &
+  PartyRow &
+  Pick<AdminStylist, 'id' | 'licenceDuplicates'>;
 
 const licenceDuplicatesColumn = sql<AdminStylist['licenceDuplicates']>`to_json(array(
   select json_build_object('id', holder.id, 'name', holder.name)
@@ -30,13 +45,13 @@ function selectStylists(
   return db
     .selectFrom('stylistProfiles')
     .innerJoin('users', 'users.id', 'userId')
-    .selectAll('stylistProfiles')
-    .select(['name', 'phone', 'photoId', licenceDuplicatesColumn])
+    .select(PROFILE_COLUMNS)
+    .select(['id', 'name', 'phone', 'photoId', licenceDuplicatesColumn])
     .where('deletedAt', 'is', null);
 }
 
 function toAdminStylist(row: DirectoryRow): AdminStylist {
-  return { ...row, id: row.userId, photoUrl: getAvatarUrl(row.photoId), licence: getLicence(row) };
+  return { photoUrl: getAvatarUrl(row.photoId), licence: getLicence(row), ...row };
 }
 
 interface DirectoryFilters {
@@ -80,7 +95,7 @@ const pendingLicencesQuery = preparePagedQuery(
     columns: ['licenceSubmittedAt', 'userId'],
     direction: 'asc',
     keySchema: instantKeySchema,
-    getKey: (row) => [row.licenceSubmittedAt, row.userId],
+    getKey: (row) => [row.licenceSubmittedAt, row.id],
   },
 );
 

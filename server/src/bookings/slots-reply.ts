@@ -41,12 +41,17 @@ function formatStarts(starts: number[]): string {
  * Writes the JSON of `slotsSchema` directly. Formatting and quoting over a thousand instants one
  * by one would cost more than the rest of the request.
  */
-export function sendSlots(reply: FastifyReply, { timeZone, days }: FreeSlots): FastifyReply {
+export function formatSlots({ timeZone, days }: FreeSlots): string {
   let daysText = '';
   for (const { date, starts } of days) {
     daysText += `${daysText && ','}{"date":"${date}","starts":${formatStarts(starts)}}`;
   }
+  return `{"timeZone":${JSON.stringify(timeZone)},"days":[${daysText}]}`;
+}
+
+export function sendSlots(reply: FastifyReply, slots: FreeSlots): FastifyReply {
+  // The text is ASCII, so it can be copied without the slower UTF-8 encoder.
   return reply
     .type('application/json; charset=utf-8')
-    .send(Buffer.from(`{"timeZone":${JSON.stringify(timeZone)},"days":[${daysText}]}`));
+    .send(Buffer.from(formatSlots(slots), 'ascii'));
 }

@@ -1,9 +1,10 @@
+import { addMilliseconds, DAY_MS } from '@hearthcut/core/durations';
 import { SERVICE_CATEGORIES } from '@hearthcut/core/schemas/services';
 import { describe, expect } from 'vitest';
 import { test } from '../../../test/support/api-test';
 import { browse, browseNames } from '../../../test/support/browse';
 import { HAIRCUT, VISIT_START } from '../../../test/support/defaults';
-import { createStylist } from '../../../test/support/users';
+import { createStylist, signIn } from '../../../test/support/users';
 import { requestBooking, setStatus } from '../../../test/support/visits';
 
 describe('category and price', () => {
@@ -75,6 +76,17 @@ describe('time', () => {
     await stylist.patch('/me/stylist', { timeZone: 'America/New_York' });
     const { items } = await browse(client, { date: '2027-06-17', startMin: 600 });
     expect(items).toMatchObject([{ nextFreeAt: '2027-06-17T14:00:00.000Z' }]);
+  });
+
+  test.for([
+    '2027-10-31T09:00:00Z',
+    '2027-10-31T16:00:00Z',
+    '2028-03-26T09:00:00+01:00',
+    '2028-03-26T16:00:00+01:00',
+  ])('%s matches on the day that the clocks change', async (at, { api, client, stylist }) => {
+    await api.clock.setNow(addMilliseconds(new Date(at), -DAY_MS));
+    const signedInClient = await signIn(api, client.phone);
+    expect(await browseNames(signedInClient, { at })).toEqual([stylist.name]);
   });
 
   test('work may run across midnight at the end of the week', async ({ client, stylist }) => {

@@ -28,6 +28,7 @@ export interface Candidate extends Listing {
 /** What the SQL text depends on: the index serves only literal array subscripts. */
 interface QueryShape {
   order: IndexScan['order'];
+  /** 1 for any category, then 2 onwards in the order of `SERVICE_CATEGORIES`. */
   categoryIndex: number;
   weekday?: number;
   hasStartFilter: boolean;

@@ -54,11 +54,12 @@ export async function runPipelinedTransaction<Result>(
     statements.release();
     return result;
   } catch (error) {
+    // After a failed write, later statements report only that the transaction is aborted.
+    const cause = firstFailure ?? error;
     isOpen = false;
     // A connection that cannot roll back may still hold the transaction open, so it is discarded.
     const [rollback] = await Promise.allSettled([statements.query('rollback', [])]);
     statements.release(rollback.status === 'rejected');
-    // After a failed write, later statements report only that the transaction is aborted.
-    throw firstFailure ?? error;
+    throw cause;
   }
 }

@@ -2,14 +2,26 @@ import { sumDurations, toEpochMinute } from '@hearthcut/core/durations';
 import { getFirstName } from '@hearthcut/core/names';
 import type { Clash } from '@hearthcut/core/schemas/availability';
 import { isStartFree } from '@hearthcut/core/slots';
-import { selectBookings, type BookingRow } from '../bookings/booking-rows';
+import { partyColumns, type BookingRow } from '../bookings/booking-rows';
 import { toCalendar } from '../bookings/calendars';
 import type { Database } from '../database/connection';
+import { prepareQuery, type Placeholders } from '../database/prepared-query';
 import { listServices } from './services';
 import { getDistanceFromBaseKm, getStylistRow, type StylistRow } from './stylist-rows';
 
+const upcomingJobsQuery = prepareQuery((db, { stylistId }: Placeholders<{ stylistId: string }>) =>
+  db
+    .selectFrom('bookings')
+    .select(['id', 'status', 'startAt', 'timeZone', 'items', 'addressSnapshot', 'distanceKm'])
+    .select(partyColumns)
+    .where('stylistId', '=', stylistId)
+    .where('closedAt', 'is', null)
+    .where('status', 'in', ['requested', 'confirmed'])
+    .orderBy('startAt'),
+);
+
 function listCauses(
-  booking: BookingRow,
+  booking: Pick<BookingRow, 'status' | 'startAt' | 'items' | 'addressSnapshot' | 'distanceKm'>,
   stylist: StylistRow,
   activeServiceIds: string[],
 ): Clash['causes'] {
@@ -33,12 +45,7 @@ function listCauses(
 export async function listClashes(db: Database, stylistId: string): Promise<Clash[]> {
   const stylist = await getStylistRow(db, stylistId);
   const activeServiceIds = (await listServices(db, stylistId)).map((service) => service.id);
-  const bookings = await selectBookings(db)
-    .where('stylistId', '=', stylistId)
-    .where('closedAt', 'is', null)
-    .where('status', 'in', ['requested', 'confirmed'])
-    .orderBy('startAt')
-    .execute();
+  const bookings = await upcomingJobsQuery.execute(db, { stylistId });
 
   return bookings
     .map((booking) => ({

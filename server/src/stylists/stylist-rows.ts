@@ -51,7 +51,12 @@ export function getDistanceFromBaseKm(stylist: StylistRow, point: Point): number
   return base ? calculateDistanceKm(base, point) : Infinity;
 }
 
-export function getLicence(stylist: StylistRow): Licence | null {
+export function getLicence(
+  stylist: Pick<
+    StylistRow,
+    'licenceNumber' | 'licenceRegion' | 'licencePhotoId' | 'licenceSubmittedAt'
+  >,
+): Licence | null {
   const { licenceNumber, licenceRegion, licencePhotoId, licenceSubmittedAt } = stylist;
   if (!licenceNumber || !licenceRegion || !licencePhotoId || !licenceSubmittedAt) return null;
   return {
