@@ -4,7 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ACCESS_TOKEN_LIFETIME_MS } from '../fake-api/sessions';
 import { STYLIST_BASE } from '../support/defaults';
 import { createBookingAt, requestBooking, setStatus } from '../support/visits';
-import { advanceTime, flushApp, getScenario, launchApp, openApp, restartApp } from './support/app';
+import { advanceTime, flushApp, getScenario, openApp, restartApp } from './support/app';
 import { dumpStorage, reportNetworkState } from './support/phone';
 
 describe('a cold start offline', () => {
@@ -32,6 +32,20 @@ describe('a cold start offline', () => {
     network.setMode('online');
     await advanceTime(5 * SECOND_MS);
     expect(screen.getByRole('button', { name: 'Pay' })).toBeEnabled();
+  });
+
+  test('shows a booking made between two earlier launches', async () => {
+    const { client, stylist, network } = getScenario();
+    await openApp(client);
+    network.setMode('offline');
+    await createBookingAt('completed', client, stylist);
+    network.setMode('online');
+    await restartApp();
+    network.setMode('offline');
+
+    await restartApp('/bookings?scope=past');
+
+    expect(screen.getByText('£49.00')).toBeOnTheScreen();
   });
 
   test('disables a status change, and does not send it on reconnecting', async () => {
@@ -120,6 +134,7 @@ describe('Who sees what: a stylist’s offline cache', () => {
 
   async function findContactDetails() {
     const { client } = getScenario();
+    await advanceTime(SECOND_MS);
     const storage = await dumpStorage();
     return {
       isAddressShown: screen.queryByText(client.address.line, { exact: false }) !== null,
@@ -141,9 +156,7 @@ describe('Who sees what: a stylist’s offline cache', () => {
 
   test('the address and phone lapse while the app is closed', async () => {
     const booking = await openJobBeforeLapse();
-    screen.unmount();
-    jest.setSystemTime(Date.now() + MINUTE_MS);
-    await launchApp(`/booking/${booking.id}`);
+    await restartApp(`/booking/${booking.id}`, MINUTE_MS);
     await expectJobWithoutContactDetails(booking);
   });
 

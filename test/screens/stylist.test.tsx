@@ -7,6 +7,7 @@ import { VISIT_START } from '../support/defaults';
 import { createBookingAt, setStatus } from '../support/visits';
 import {
   advanceTime,
+  closeApp,
   flushApp,
   getScenario,
   launchHeadlessApp,
@@ -75,7 +76,7 @@ describe('location sharing', () => {
 
   test('the background task pings with the app closed, and stops once a ping is refused', async () => {
     const booking = await startJourney();
-    screen.unmount();
+    await closeApp();
     jest.setSystemTime(Date.now() + ACCESS_TOKEN_LIFETIME_MS);
     launchHeadlessApp();
 

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@hearthcut/core/durations';
 import type { Role } from '@hearthcut/core/schemas/accounts';
 import type { BookingScope } from '@hearthcut/core/schemas/bookings';
 import { isAnyOf, isRejectedWithValue, type UnknownAction } from '@reduxjs/toolkit';
+import { AppState } from 'react-native';
 import { toApiError } from '../../lib/api/api-error';
 import type { Unsubscribe } from '../../lib/device/ports';
 import { accountApi } from '../api/account-api';
@@ -17,12 +18,20 @@ import type { AppThunk } from '../store';
 
 const REDACTION_INTERVAL_MS = MINUTE_MS;
 
+/** Each write serialises the whole snapshot, so a burst of replies is drawn first and saved once. */
+const WRITE_DEBOUNCE_MS = 500;
+
 /** The lists kept current from sign-in on, so that they are saved even if no screen shows them. */
 const PREFETCHED_SCOPES: Record<Role, BookingScope[]> = {
   client: ['upcoming', 'past'],
   stylist: ['requests', 'today', 'scheduled', 'past'],
   admin: [],
 };
+
+/** The system may suspend or end a background app before a timer fires. */
+function isInBackground(): boolean {
+  return AppState.currentState !== 'active';
+}
 
 function isOfflineRejection(action: UnknownAction): boolean {
   return isRejectedWithValue(action) && toApiError(action.payload).code === 'offline';
@@ -34,12 +43,12 @@ export function syncOfflineCache(): AppThunk<Unsubscribe> {
     const stopPrefetching = startListening({
       actionCreator: signedIn,
       async effect({ payload: { role } }, { condition }) {
-        const options = { forceRefetch: true };
         const scopes = role ? PREFETCHED_SCOPES[role] : [];
         const queries = [
-          dispatch(accountApi.endpoints.getAccount.initiate(undefined, options)),
+          dispatch(accountApi.endpoints.getAccount.initiate(undefined, { forceRefetch: true })),
+          // A restored list is refetched when the socket connects, or else by the next poll.
           ...scopes.map((scope) =>
-            dispatch(bookingsApi.endpoints.listBookings.initiate(scope, options)),
+            dispatch(bookingsApi.endpoints.listBookings.initiate(scope, { forceRefetch: false })),
           ),
         ];
         await condition(isAnyOf(signedIn, signedOut));
@@ -52,7 +61,9 @@ export function syncOfflineCache(): AppThunk<Unsubscribe> {
         state.session !== previousState.session ||
         state.savedData !== previousState.savedData ||
         state.preferences !== previousState.preferences,
-      async effect() {
+      async effect(_action, { cancelActiveListeners, condition }) {
+        cancelActiveListeners();
+        if (!isInBackground()) await condition(isInBackground, WRITE_DEBOUNCE_MS);
         const { session, savedData, preferences, connection } = getState();
         if (!session.user) return;
         const { clockOffsetMs } = connection;

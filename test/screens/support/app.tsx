@@ -1,6 +1,6 @@
 // These two imports mock native modules, so they must precede the app's.
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { resetPhone } from './phone';
+import { reportAppState, resetPhone } from './phone';
 
 import { SECOND_MS } from '@hearthcut/core/durations';
 import { AppProviders } from '../../../mobile/app-providers';
@@ -103,8 +103,15 @@ export function launchHeadlessApp() {
   defineLocationTask((bookingId, point) => postLocationPing(client, bookingId, point));
 }
 
-export async function restartApp(initialUrl?: string) {
+export async function closeApp() {
+  await act(async () => reportAppState('background'));
   screen.unmount();
+}
+
+export async function restartApp(initialUrl?: string, closedForMs = 0) {
+  await closeApp();
+  jest.setSystemTime(Date.now() + closedForMs);
+  reportAppState('active');
   await launchApp(initialUrl);
 }
 

@@ -8,6 +8,7 @@ import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import * as TaskManager from 'expo-task-manager';
 import { randomUUID } from 'node:crypto';
+import { AppState, type AppStateStatus } from 'react-native';
 import { createFix, GRANTED } from '../../jest/device-fixtures';
 
 // The native modules under the app's real device adapters. Their state survives an app restart.
@@ -26,6 +27,7 @@ function createPhoneState() {
     isLocationTaskRunning: false,
     positionListeners: new Set<Location.LocationCallback>(),
     tapListeners: new Set<(response: Notifications.NotificationResponse) => void>(),
+    appStateListeners: new Set<(status: AppStateStatus) => void>(),
     lastTap: null as Notifications.NotificationResponse | null,
   };
 }
@@ -81,11 +83,24 @@ function mockNotifications() {
   });
 }
 
+function mockAppState() {
+  AppState.currentState = 'active';
+  jest
+    .mocked(AppState.addEventListener)
+    .mockImplementation((_type, listener) => addListener(phone.appStateListeners, listener));
+}
+
 export function resetPhone() {
   Object.assign(phone, createPhoneState());
   mockSecureStore();
   mockLocation();
   mockNotifications();
+  mockAppState();
+}
+
+export function reportAppState(status: AppStateStatus) {
+  AppState.currentState = status;
+  phone.appStateListeners.forEach((listener) => listener(status));
 }
 
 export function reportPosition(point: Point) {
