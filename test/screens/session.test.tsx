@@ -16,7 +16,7 @@ import {
   storeSignIn,
   typeText,
 } from './support/app';
-import { dumpStorage, phone, PUSH_TOKEN, tapPush } from './support/phone';
+import { dumpStorage, phone, PUSH_TOKEN, reportAppState, tapPush } from './support/phone';
 
 async function signIn(phoneNumber: string) {
   await typeText('Mobile number', phoneNumber);
@@ -45,6 +45,19 @@ test('a new client signs up, and is still signed in after a restart', async () =
   await restartApp();
 
   expect(screen.getByText('Hello, Priya')).toBeOnTheScreen();
+});
+
+test('a background launch while the keychain is locked does not sign the user out', async () => {
+  await storeSignIn(getScenario().client);
+  phone.isKeychainReadable = false;
+  reportAppState('background');
+  await launchApp();
+
+  phone.isKeychainReadable = true;
+  await act(async () => reportAppState('active'));
+  await flushApp();
+
+  expect(screen.getByText('Hello, Sophie')).toBeOnTheScreen();
 });
 
 describe('token refresh', () => {
@@ -131,6 +144,7 @@ describe('Last user’s data', () => {
     const previousUserData = new RegExp(
       [client.id, booking.id, 'Sophie', client.address.line].join('|'),
     );
+    await advanceTime(SECOND_MS);
     expect(await dumpStorage()).not.toMatch(previousUserData);
 
     network.setMode('offline');

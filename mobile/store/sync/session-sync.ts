@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import type { Credentials, Session } from '../../lib/api/session';
 import type { Unsubscribe } from '../../lib/device/ports';
 import { baseApi } from '../api/base-api';
@@ -24,8 +25,20 @@ async function tryRestoreTokens(session: Session): Promise<boolean> {
   }
 }
 
+function waitUntilActive(): Promise<void> {
+  return new Promise((resolve) => {
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status !== 'active') return;
+      subscription.remove();
+      resolve();
+    });
+  });
+}
+
 function restoreFromDevice(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { client: { session, transport } }) => {
+    // iOS can launch the app in the background before the first unlock, when storage is unreadable.
+    if (AppState.currentState === 'background') await waitUntilActive();
     if (!(await tryRestoreTokens(session))) {
       await Promise.allSettled([session.clearTokens(), resetStorage()]);
     }
