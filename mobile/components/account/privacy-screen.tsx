@@ -21,6 +21,7 @@ const BOOKING_STAGES = ['browsing', 'requested', 'confirmed', 'afterwards'] as c
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation('account');
   const role = useRole();
+  // The groups have no controls, so a keyboard needs `tabIndex` to scroll to them.
   return (
     <DetailScreen title={t('privacy.title')}>
       <ScreenBody>

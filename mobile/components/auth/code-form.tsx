@@ -1,11 +1,8 @@
 import { LIMITS } from '@hearthcut/core/limits';
 import { formatPhone } from '@hearthcut/core/phone';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { OtpInput, type OtpInputRef, type Theme } from 'react-native-otp-entry';
-import { useReducedMotion } from 'react-native-reanimated';
-import { colors, fontFamilies, fontSizes, radii, spacing } from '../../constants/theme';
+import { View, type TextInput } from 'react-native';
 import { useApiClient } from '../../hooks/use-api-client';
 import { isRefusal, toApiError } from '../../lib/api/api-error';
 import { useVerifyCodeMutation } from '../../store/api/account-api';
@@ -14,20 +11,8 @@ import { FieldError } from '../common/field-error';
 import { ListRow } from '../common/list-row';
 import { Spinner } from '../common/spinner';
 import { Text } from '../common/text';
+import { CodeInput } from './code-input';
 import { ResendButton } from './resend-button';
-
-const CODE_BOX_THEME: Theme = {
-  containerStyle: { gap: spacing.small },
-  pinCodeContainerStyle: {
-    flex: 1,
-    height: 56,
-    borderRadius: radii.card,
-    borderColor: colors.outline,
-  },
-  focusedPinCodeContainerStyle: { borderWidth: 2 },
-  pinCodeTextStyle: { ...fontSizes.hero, color: colors.text, fontFamily: fontFamilies.bold },
-  focusStickStyle: { height: 24 },
-};
 
 export function CodeForm({
   phone,
@@ -39,12 +24,12 @@ export function CodeForm({
   const { t } = useTranslation(['auth', 'common']);
   const { session } = useApiClient();
   const [verifyCode, { isLoading, error, originalArgs, reset }] = useVerifyCodeMutation();
-  const isMotionReduced = useReducedMotion();
-  const inputRef = useRef<OtpInputRef>(null);
+  const [typedCode, setTypedCode] = useState('');
+  const inputRef = useRef<TextInput>(null);
   const failure = error && toApiError(error);
 
   function clearCode(): void {
-    inputRef.current?.clear();
+    setTypedCode('');
     inputRef.current?.focus();
   }
 
@@ -52,6 +37,11 @@ export function CodeForm({
     const result = await verifyCode({ phone, code });
     if (result.data) await session.saveTokens(result.data);
     else if (isRefusal(toApiError(result.error))) clearCode();
+  }
+
+  function changeCode(code: string): void {
+    setTypedCode(code);
+    if (code.length === LIMITS.signInCodeLength && code !== typedCode) void submitCode(code);
   }
 
   return (
@@ -64,17 +54,7 @@ export function CodeForm({
         className="rounded-card border border-outline px-3"
       />
       <Text color="secondary">{t('code.intro')}</Text>
-      <OtpInput
-        ref={inputRef}
-        hideStick={isMotionReduced}
-        numberOfDigits={LIMITS.signInCodeLength}
-        type="numeric"
-        onFilled={submitCode}
-        focusColor={colors.accent}
-        textInputProps={{ 'aria-label': t('code.label'), keyboardAppearance: 'dark' }}
-        textProps={{ maxFontSizeMultiplier: 1.4 }}
-        theme={CODE_BOX_THEME}
-      />
+      <CodeInput ref={inputRef} code={typedCode} onChange={changeCode} />
       <FieldError message={failure?.message} />
       {failure && !isRefusal(failure) && originalArgs && (
         <Button label={t('common:actions.retry')} onPress={() => submitCode(originalArgs.code)} />

@@ -34,7 +34,8 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactNode {
 
   return (
     <ConfirmContext value={confirm}>
-      <View aria-hidden={pending !== null} className="flex-1">
+      {/* Toggling `aria-hidden` on a collapsable view would detach every native screen. */}
+      <View collapsable={false} aria-hidden={pending !== null} className="flex-1">
         {children}
       </View>
       {pending && (

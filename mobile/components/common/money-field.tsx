@@ -8,5 +8,5 @@ export function MoneyField<Input extends FieldValues, Output>(
   props: TextFieldProps<Input, Output>,
 ): ReactNode {
   const { currencySymbol } = useMoney();
-  return <TextField inputMode="decimal" prefix={currencySymbol} {...props} />;
+  return <TextField inputMode="decimal" returnKeyType="done" prefix={currencySymbol} {...props} />;
 }

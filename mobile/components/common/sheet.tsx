@@ -15,7 +15,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_DURATION_MS, spacing } from '../../constants/theme';
 import { useConfirmDiscard } from '../../hooks/use-discard-guard';
@@ -30,6 +30,19 @@ interface SheetProps extends PropsWithChildren {
 }
 
 const ANIMATION = { duration: MOTION_DURATION_MS };
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});
+
+/** Keeps VoiceOver out of the screen behind, which a phone does not do for `aria-modal`. */
+function SheetContainer({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
+}
 
 // The library's own background and handle announce themselves as sliders.
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
@@ -122,6 +135,7 @@ function PresentedSheet({
       keyboardBlurBehavior="restore"
       topInset={insets.top + spacing.large}
       animationConfigs={ANIMATION}
+      containerComponent={SheetContainer}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { radii, spacing } from '../../constants/theme';
+import { useIosAnnouncement } from '../../hooks/use-ios-announcement';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { snackbarDismissed } from '../../store/snackbar-slice';
 import { Icon } from './icon';
@@ -18,6 +19,7 @@ const BOTTOM_MARGIN = 104;
 export function SnackbarHost(): ReactNode {
   const dispatch = useAppDispatch();
   const { message, sequenceNumber } = useAppSelector((state) => state.snackbar);
+  useIosAnnouncement(message?.text);
   if (!message) return null;
   return (
     <Snackbar

@@ -37,6 +37,7 @@ export function ChatScreen(): ReactNode {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      automaticOffset
       keyboardVerticalOffset={-bottomInset}
       style={{ flex: 1 }}
     >

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useRole } from '../../hooks/use-account';
 import { useAppSelector } from '../../store/hooks';
+import { STACK_SCREEN_OPTIONS } from './detail-stack';
 
 const FADE = { animation: 'fade' } as const;
 
@@ -10,7 +11,7 @@ export function RootStack(): ReactNode {
   const isSignedIn = useAppSelector((state) => state.session.user !== null);
   const role = useRole();
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="index" />
       <Stack.Protected guard={!isSignedIn}>
         <Stack.Screen name="sign-in" options={FADE} />

@@ -10,7 +10,7 @@ import { Text } from '../common/text';
 export function ReviewCard({ review }: { review: Review }): ReactNode {
   const { formatDay } = useVisitTime();
   return (
-    <Card accessible role="article" tabIndex={0}>
+    <Card accessible role="article">
       <PartyRow
         party={{ name: review.authorName }}
         subtitle={formatDay(review.createdAt)}

@@ -17,7 +17,13 @@ export function StarBreakdown({
   const { t } = useTranslation('reviews');
   // The list under this card has no controls, so a keyboard needs `tabIndex` to scroll it.
   return (
-    <Card tabIndex={0} variant="raised" className="flex-row items-center">
+    <Card
+      role="group"
+      aria-label={t('title')}
+      tabIndex={0}
+      variant="raised"
+      className="flex-row items-center"
+    >
       <View className="items-center px-2">
         <Text variant="wordmark">{formatRating(ratingAvg)}</Text>
         <Stars rating={ratingAvg} />

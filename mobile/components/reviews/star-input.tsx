@@ -26,7 +26,8 @@ export function StarInput({ rating, onChange }: StarInputProps): ReactNode {
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives the adjustable trait only to this role, not to `role="slider"`.
+      accessibilityRole="adjustable"
       aria-label={t('write.rating')}
       aria-valuemin={0}
       aria-valuemax={MAX_RATING}

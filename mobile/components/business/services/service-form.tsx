@@ -136,6 +136,7 @@ export function ServiceForm({ service, travelFeeCents }: ServiceFormProps): Reac
             : t('service.durationHint')
         }
         inputMode="numeric"
+        returnKeyType="done"
       />
       <PriceSplit priceCents={priceCents} travelFeeCents={travelFeeCents} />
       {service && (
