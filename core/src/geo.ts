@@ -28,3 +28,12 @@ export function roundPoint(point: Point): Point {
 export function roundDistanceKm(distanceKm: number): number {
   return Math.max(1, Math.round(distanceKm));
 }
+
+/** Null until the stylist has set a base. */
+export function getBasePoint(stylist: {
+  baseLat: number | null;
+  baseLng: number | null;
+}): Point | null {
+  const { baseLat: lat, baseLng: lng } = stylist;
+  return lat === null || lng === null ? null : { lat, lng };
+}

@@ -58,6 +58,11 @@ export function formatDate(date: string, style: DateStyle): string {
   return getDateFormat(style).format(new Date(date)).replace(',', '');
 }
 
+/** The date of `instant` on the wall clock of `timeZone`. */
+export function formatZonedDate(instant: Instant, timeZone: string, style: DateStyle): string {
+  return formatDate(toWallClock(instant, timeZone).date, style);
+}
+
 /** "Thu 17 June, 14:00" on the wall clock of `timeZone`. */
 export function formatDateTime(
   instant: Instant,

@@ -1,16 +1,16 @@
 import { addDays, getWeekStart } from '@hearthcut/core/calendar-dates';
+import { DAYS_PER_WEEK } from '@hearthcut/core/durations';
 import { formatDate } from '@hearthcut/core/time-format';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../mobile/components/common/icon-button';
+import { PickerSheet } from '../../../mobile/components/common/picker-sheet';
 import { Text } from '../../../mobile/components/common/text';
 import { clampDate } from '../../../mobile/lib/device/clamp-date';
-import { PickerSheet } from '../../../mobile/components/common/picker-sheet';
 import type { DatePickerProps } from '../../../mobile/lib/device/ports';
 import { FrameDialog } from '../frame-dialog';
 import { PickerOption } from './picker-option';
 
-const DAYS_PER_WEEK = 7;
 /** Six weeks hold any month, so the sheet keeps its height. */
 const CELL_COUNT = 6 * DAYS_PER_WEEK;
 

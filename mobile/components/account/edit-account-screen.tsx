@@ -5,9 +5,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDiscardGuard } from '../../hooks/use-discard-guard';
-import { useSnackbar } from '../../hooks/use-snackbar';
 import { useZodForm } from '../../hooks/use-zod-form';
-import { goBack } from '../../lib/navigation';
 import { useGetAccountQuery, useUpdateAccountMutation } from '../../store/api/account-api';
 import { FormSkeleton } from '../common/form-skeleton';
 import { ListRow } from '../common/list-row';
@@ -21,20 +19,17 @@ import { AvatarEditor } from '../photos/avatar-editor';
 
 function AccountForm({ account }: { account: Account }): ReactNode {
   const { t } = useTranslation(['account', 'common']);
-  const { showMessage } = useSnackbar();
-  const [updateAccount, { isLoading }] = useUpdateAccountMutation();
+  const [updateAccount] = useUpdateAccountMutation();
   const { control, handleSubmit, showServerError } = useZodForm(accountUpdateSchema, {
     name: account.name,
   });
   const { isDirty } = useFormState({ control });
-  const { allowLeaving } = useDiscardGuard(isDirty);
+  const { leaveWithMessage } = useDiscardGuard(isDirty);
 
   const submitForm = handleSubmit(async (update) => {
     const { error } = await updateAccount(update);
     if (error) return showServerError(error);
-    showMessage(t('edit.saved'));
-    allowLeaving();
-    goBack();
+    leaveWithMessage(t('edit.saved'));
   });
 
   return (
@@ -44,7 +39,6 @@ function AccountForm({ account }: { account: Account }): ReactNode {
           control={control}
           label={t('common:actions.saveChanges')}
           onPress={submitForm}
-          isLoading={isLoading}
         />
       }
     >

@@ -8,7 +8,6 @@ import { useConfirm } from '../../hooks/use-confirm';
 import { useDiscardGuard } from '../../hooks/use-discard-guard';
 import { useSnackbar } from '../../hooks/use-snackbar';
 import { useZodForm } from '../../hooks/use-zod-form';
-import { goBack } from '../../lib/navigation';
 import {
   useCreateAddressMutation,
   useDeleteAddressMutation,
@@ -16,9 +15,8 @@ import {
 } from '../../store/api/addresses-api';
 import { Button } from '../common/button';
 import { ChipGroup } from '../common/chip-group';
-import { FormError } from '../common/form-error';
-import { PinnedFooter } from '../common/pinned-footer';
 import { ScreenBody } from '../common/screen-body';
+import { SubmitFooter } from '../common/submit-footer';
 import { TextField } from '../common/text-field';
 import { LocationPicker } from './location-picker';
 import { useBrowseOrigin } from './use-browse-origin';
@@ -36,7 +34,7 @@ interface AddressFormProps {
 export function AddressForm({ address, isFirstAddress }: AddressFormProps): ReactNode {
   const { t } = useTranslation(['addresses', 'common']);
   const confirm = useConfirm();
-  const { showMessage, showError } = useSnackbar();
+  const { showError } = useSnackbar();
   const { chooseAddress } = useBrowseOrigin();
   const [createAddress] = useCreateAddressMutation();
   const [updateAddress] = useUpdateAddressMutation();
@@ -49,15 +47,9 @@ export function AddressForm({ address, isFirstAddress }: AddressFormProps): Reac
     notes: address?.notes ?? '',
   });
   const label = useWatch({ control, name: 'label' });
-  const { isDirty, isSubmitting } = useFormState({ control });
+  const { isDirty } = useFormState({ control });
   const isPinMoved = point?.lat !== address?.lat || point?.lng !== address?.lng;
-  const { allowLeaving } = useDiscardGuard(isDirty || isPinMoved);
-
-  function leaveWithMessage(message: string): void {
-    showMessage(message);
-    allowLeaving();
-    goBack();
-  }
+  const { leaveWithMessage } = useDiscardGuard(isDirty || isPinMoved);
 
   const saveAddress = handleSubmit(async (fields) => {
     if (!point) return;
@@ -87,18 +79,13 @@ export function AddressForm({ address, isFirstAddress }: AddressFormProps): Reac
   return (
     <ScreenBody
       footer={
-        <PinnedFooter note={t('form.privacy')}>
-          <FormError control={control} />
-          <Button
-            label={t('form.save')}
-            variant="go"
-            size="large"
-            isDisabled={!point}
-            isLoading={isSubmitting}
-            requiresNetwork
-            onPress={saveAddress}
-          />
-        </PinnedFooter>
+        <SubmitFooter
+          control={control}
+          note={t('form.privacy')}
+          label={t('form.save')}
+          onPress={saveAddress}
+          isDisabled={!point}
+        />
       }
     >
       <LocationPicker

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCloseDisputeMutation } from '../../store/api/admin-api';
 import { Button } from '../common/button';
-import { ReasonSheet } from '../common/reason-sheet';
+import { TextEntrySheet } from '../common/text-entry-sheet';
 import { DisputeFrame } from './dispute-frame';
 
 export function BookingDispute({ dispute }: { dispute: Dispute }): ReactNode {
@@ -22,7 +22,7 @@ export function BookingDispute({ dispute }: { dispute: Dispute }): ReactNode {
     <>
       <DisputeFrame dispute={dispute} actions={dispute.outcome === null && closeButton} />
       {isClosing && (
-        <ReasonSheet
+        <TextEntrySheet
           title={t('closing.action')}
           message={t('closing.message')}
           confirmLabel={t('closing.confirm')}

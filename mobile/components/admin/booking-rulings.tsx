@@ -10,8 +10,8 @@ import {
 } from '../../store/api/admin-api';
 import type { IconName } from '../common/icon';
 import { ListRow } from '../common/list-row';
-import { ReasonSheet } from '../common/reason-sheet';
 import { RowGroup } from '../common/row-group';
+import { TextEntrySheet } from '../common/text-entry-sheet';
 import { TransferSheet } from './transfer-sheet';
 
 type ReasonedRuling = 'waive' | 'settle_completed' | 'settle_cancelled';
@@ -82,7 +82,7 @@ function ReasonedRulingSheet({
   }
 
   return (
-    <ReasonSheet
+    <TextEntrySheet
       title={t(`rulings.${ruling}.title`)}
       message={`${t(`rulings.${ruling}.effect`)} ${t('rulings.reasonAudience')}`}
       confirmLabel={t(`rulings.${ruling}.confirm`)}

@@ -7,8 +7,8 @@ import { useSnackbar } from '../../hooks/use-snackbar';
 import { useChangeStylistStatusMutation } from '../../store/api/admin-api';
 import { Button } from '../common/button';
 import { ButtonRow } from '../common/button-row';
-import { ReasonSheet } from '../common/reason-sheet';
 import { Text } from '../common/text';
+import { TextEntrySheet } from '../common/text-entry-sheet';
 
 export function LicenceDecisionButtons({ stylist }: { stylist: AdminStylist }): ReactNode {
   const { t } = useTranslation('admin');
@@ -59,7 +59,7 @@ export function LicenceDecisionButtons({ stylist }: { stylist: AdminStylist }): 
         {t('licence.rejectNote', { name })}
       </Text>
       {isRejecting && (
-        <ReasonSheet
+        <TextEntrySheet
           title={t('licence.rejectTitle')}
           message={t('licence.rejectMessage', { name })}
           confirmLabel={t('licence.rejectConfirm')}

@@ -10,9 +10,9 @@ import {
 import { Card } from '../common/card';
 import { IconLine } from '../common/icon-line';
 import { QueryState } from '../common/query-state';
-import { ReasonSheet } from '../common/reason-sheet';
 import { Skeleton, SkeletonBlock } from '../common/skeleton';
 import { Text } from '../common/text';
+import { TextEntrySheet } from '../common/text-entry-sheet';
 import { ValueRow } from '../common/value-row';
 
 function AffectedBookings({
@@ -51,7 +51,7 @@ export function SuspensionSheet({
   const name = getFirstName(stylist.name);
 
   return (
-    <ReasonSheet
+    <TextEntrySheet
       title={t('suspension.title', { name })}
       message={t('suspension.message', { name })}
       confirmLabel={t('suspension.confirm')}
@@ -85,6 +85,6 @@ export function SuspensionSheet({
           </>
         )}
       </QueryState>
-    </ReasonSheet>
+    </TextEntrySheet>
   );
 }

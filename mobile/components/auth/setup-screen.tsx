@@ -9,10 +9,9 @@ import { useZodForm } from '../../hooks/use-zod-form';
 import { toApiError } from '../../lib/api/api-error';
 import { useSetUpAccountMutation } from '../../store/api/account-api';
 import { Button } from '../common/button';
-import { FormError } from '../common/form-error';
-import { PinnedFooter } from '../common/pinned-footer';
 import { Screen } from '../common/screen';
 import { ScreenBody } from '../common/screen-body';
+import { SubmitFooter } from '../common/submit-footer';
 import { Text } from '../common/text';
 import { TextField } from '../common/text-field';
 import { AvatarEditor } from '../photos/avatar-editor';
@@ -22,7 +21,7 @@ export function SetupScreen(): ReactNode {
   const { t } = useTranslation('auth');
   const account = useAccount();
   const { session } = useApiClient();
-  const [setUpAccount, { isLoading }] = useSetUpAccountMutation();
+  const [setUpAccount] = useSetUpAccountMutation();
   const { control, handleSubmit, showServerError } = useZodForm(accountSetupSchema, { name: '' });
 
   const submitForm = handleSubmit(async (setup) => {
@@ -33,19 +32,7 @@ export function SetupScreen(): ReactNode {
     await session.getAccessToken(session.getCredentials()?.accessToken).catch(showServerError);
   });
 
-  const footer = (
-    <PinnedFooter>
-      <FormError control={control} />
-      <Button
-        label={t('setup.submit')}
-        variant="go"
-        size="large"
-        onPress={submitForm}
-        isLoading={isLoading}
-        requiresNetwork
-      />
-    </PinnedFooter>
-  );
+  const footer = <SubmitFooter control={control} label={t('setup.submit')} onPress={submitForm} />;
 
   return (
     <Screen>

@@ -2,7 +2,7 @@ import { getFreeCancelDeadline } from '@hearthcut/core/lifecycle';
 import { getFirstName } from '@hearthcut/core/names';
 import { calculateLateCancelFee } from '@hearthcut/core/pricing';
 import type { StylistProfile } from '@hearthcut/core/schemas/stylists';
-import { formatDate, toWallClock } from '@hearthcut/core/time-format';
+import { formatZonedDate } from '@hearthcut/core/time-format';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../hooks/use-money';
@@ -38,7 +38,7 @@ function useCancelTerms(
   if (now > deadline) {
     return { isLate: true, text: t('terms.late', { fee, name: getFirstName(stylist.name) }) };
   }
-  const date = formatDate(toWallClock(deadline, stylist.timeZone).date, 'short');
+  const date = formatZonedDate(deadline, stylist.timeZone, 'short');
   const time = formatTime(deadline, stylist.timeZone);
   return { isLate: false, text: t('terms.free', { date, time, fee }) };
 }

@@ -1,7 +1,7 @@
 import { hasStatus } from '@hearthcut/core/lifecycle';
 import { getFirstName } from '@hearthcut/core/names';
 import type { Booking } from '@hearthcut/core/schemas/bookings';
-import { formatDate, toWallClock } from '@hearthcut/core/time-format';
+import { formatZonedDate } from '@hearthcut/core/time-format';
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,7 @@ function ConfirmationBody({ booking }: { booking: Booking }): ReactNode {
   const { formatTime, formatTimeRange } = useVisitTime();
   const { expiresAt, timeZone } = booking;
   const name = getFirstName(booking.stylist.name);
-  const day = formatDate(toWallClock(booking.startAt, timeZone).date, 'long');
+  const day = formatZonedDate(booking.startAt, timeZone, 'long');
   const footer = (
     <PinnedFooter>
       <Button label={t('common:actions.done')} size="large" onPress={openUpcomingBookings} />

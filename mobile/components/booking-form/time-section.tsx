@@ -1,6 +1,6 @@
 import { addDays } from '@hearthcut/core/calendar-dates';
+import { DAYS_PER_WEEK, sumDurations } from '@hearthcut/core/durations';
 import type { Slots } from '@hearthcut/core/schemas/availability';
-import { sumDurations } from '@hearthcut/core/durations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useVisitTime } from '../../hooks/use-visit-time';
@@ -32,7 +32,7 @@ export function TimeSection({ form, isRebook }: TimeSectionProps): ReactNode {
         label={t('rebook.interval')}
         layout="scroll"
         options={REBOOK_WEEK_COUNTS.map((count) => ({
-          value: addDays(getToday(timeZone), count * 7),
+          value: addDays(getToday(timeZone), count * DAYS_PER_WEEK),
           label: t('rebook.weeks', { count }),
         }))}
         value={draft.slot.date}

@@ -14,7 +14,7 @@ import { useChangeBookingStatusMutation } from '../../store/api/bookings-api';
 import { Banner } from '../common/banner';
 import { Button } from '../common/button';
 import { IconLine } from '../common/icon-line';
-import { ReasonSheet } from '../common/reason-sheet';
+import { TextEntrySheet } from '../common/text-entry-sheet';
 
 const optionalReasonSchema = statusInputSchema.shape.reason.unwrap();
 
@@ -45,7 +45,7 @@ function CancelSheet({ booking, feeCents, onClose }: CancelSheetProps): ReactNod
   }
 
   return (
-    <ReasonSheet
+    <TextEntrySheet
       title={t('cancel.title')}
       fieldLabel={t('cancel.reason')}
       schema={optionalReasonSchema}
@@ -75,7 +75,7 @@ function CancelSheet({ booking, feeCents, onClose }: CancelSheetProps): ReactNod
           {t('notice.lapses', { name, time: formatTime(booking.expiresAt, booking.timeZone) })}
         </IconLine>
       )}
-    </ReasonSheet>
+    </TextEntrySheet>
   );
 }
 

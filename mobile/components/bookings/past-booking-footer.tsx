@@ -1,6 +1,6 @@
 import { findAction } from '@hearthcut/core/booking-actions';
 import type { Booking } from '@hearthcut/core/schemas/bookings';
-import { formatDate, toWallClock } from '@hearthcut/core/time-format';
+import { formatZonedDate } from '@hearthcut/core/time-format';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,8 +17,8 @@ export function PastBookingFooter({ booking }: { booking: Booking }): ReactNode 
   function describeReview(): string | undefined {
     if (booking.reviewRating) return t('detail.reviewed', { count: booking.reviewRating });
     if (!review?.closesAt) return undefined;
-    const { date } = toWallClock(review.closesAt, booking.timeZone);
-    return t('detail.reviewUntil', { date: formatDate(date, 'dayMonth') });
+    const date = formatZonedDate(review.closesAt, booking.timeZone, 'dayMonth');
+    return t('detail.reviewUntil', { date });
   }
 
   return (

@@ -1,5 +1,5 @@
 import type { EarningsSummary } from '@hearthcut/core/schemas/earnings';
-import { formatDate, toWallClock } from '@hearthcut/core/time-format';
+import { formatZonedDate } from '@hearthcut/core/time-format';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../hooks/use-money';
@@ -15,7 +15,7 @@ export function PayoutTotals({ summary }: { summary: EarningsSummary }): ReactNo
   const owedCents = earnedCents - paidOutCents;
   const paidOutLabel = lastPayoutAt
     ? t('payouts.paidOutOn', {
-        date: formatDate(toWallClock(lastPayoutAt, timeZone).date, 'dayMonth'),
+        date: formatZonedDate(lastPayoutAt, timeZone, 'dayMonth'),
       })
     : t('payouts.paidOut');
   return (

@@ -1,4 +1,5 @@
 import { addDays } from '@hearthcut/core/calendar-dates';
+import { DAYS_PER_WEEK } from '@hearthcut/core/durations';
 import type { EarningsEntry } from '@hearthcut/core/schemas/earnings';
 import { formatDate } from '@hearthcut/core/time-format';
 import type { PropsWithChildren, ReactNode } from 'react';
@@ -10,8 +11,6 @@ import { Divider } from '../common/divider';
 import { IconButton } from '../common/icon-button';
 import { Text } from '../common/text';
 import { countPaidJobs, splitEarnings, sumEntries } from './entry-totals';
-
-const DAYS_PER_WEEK = 7;
 
 /** "14–20 June", "28 June – 4 July" or, before this year, "1–7 June 2026". */
 function formatWeek(monday: string, today: string): string {

@@ -1,4 +1,4 @@
-import type { ClientRecord } from '@hearthcut/core/schemas/client-records';
+import { clientNotesSchema, type ClientRecord } from '@hearthcut/core/schemas/client-records';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../hooks/use-confirm';
@@ -8,7 +8,7 @@ import { useUpdateClientRecordMutation } from '../../store/api/client-records-ap
 import { ListRow } from '../common/list-row';
 import { RowGroup } from '../common/row-group';
 import { Switch } from '../common/switch';
-import { ClientNotesSheet } from './client-notes-sheet';
+import { TextEntrySheet } from '../common/text-entry-sheet';
 
 /** The stylist's private notes on a client, and the switch that blocks them. */
 export function ClientRecordCard({ record }: { record: ClientRecord }): ReactNode {
@@ -61,7 +61,16 @@ export function ClientRecordCard({ record }: { record: ClientRecord }): ReactNod
         />
       </RowGroup>
       {isEditingNotes && (
-        <ClientNotesSheet record={record} onClose={() => setIsEditingNotes(false)} />
+        <TextEntrySheet
+          title={t('clients.notesOn', { name })}
+          fieldLabel={t('clients.notesField')}
+          hint={t('clients.notesHint')}
+          initialText={notes}
+          schema={clientNotesSchema}
+          confirmLabel={t('common:actions.save')}
+          onSubmit={(text) => updateRecord({ clientId, notes: text }).unwrap()}
+          onClose={() => setIsEditingNotes(false)}
+        />
       )}
     </>
   );

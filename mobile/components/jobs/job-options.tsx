@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../../hooks/use-snackbar';
 import { useChangeBookingStatusMutation } from '../../store/api/bookings-api';
 import { ListRow } from '../common/list-row';
-import { ReasonSheet } from '../common/reason-sheet';
 import { RowGroup } from '../common/row-group';
+import { TextEntrySheet } from '../common/text-entry-sheet';
 import { AddToCalendarRow } from './add-to-calendar-row';
 
 function CancelJobRow({ booking }: { booking: Booking }): ReactNode {
@@ -33,7 +33,7 @@ function CancelJobRow({ booking }: { booking: Booking }): ReactNode {
         requiresNetwork
       />
       {isSheetOpen && (
-        <ReasonSheet
+        <TextEntrySheet
           title={t('cancel.title')}
           message={t('cancel.message', { name })}
           confirmLabel={t('cancel.confirm')}

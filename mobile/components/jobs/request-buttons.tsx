@@ -6,7 +6,7 @@ import { useSnackbar } from '../../hooks/use-snackbar';
 import { useChangeBookingStatusMutation } from '../../store/api/bookings-api';
 import { Button, type ButtonProps } from '../common/button';
 import { ButtonRow } from '../common/button-row';
-import { ReasonSheet } from '../common/reason-sheet';
+import { TextEntrySheet } from '../common/text-entry-sheet';
 
 /** Decline and Accept. Renders nothing unless the booking awaits the stylist's answer. */
 export function RequestButtons({
@@ -52,7 +52,7 @@ export function RequestButtons({
         />
       </ButtonRow>
       {isDeclining && (
-        <ReasonSheet
+        <TextEntrySheet
           title={t('request.declineTitle')}
           message={t('request.declineMessage', { name })}
           fieldLabel={t('request.declineField')}

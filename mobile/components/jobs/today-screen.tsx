@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useVisitTime } from '../../hooks/use-visit-time';
+import { combineQueries } from '../../lib/combine-queries';
 import { flattenPages } from '../../store/api/base-api';
 import { useListBookingsInfiniteQuery } from '../../store/api/bookings-api';
 import { useGetStylistSettingsQuery } from '../../store/api/business-api';
@@ -60,13 +61,10 @@ export function TodayScreen(): ReactNode {
   const completedJobs = jobs.filter((job) => job.status === 'completed');
   const unfinishedJobs = jobs.filter((job) => job.status !== 'completed');
 
-  const queries = [settingsQuery, requestsQuery, jobsQuery];
-  const combinedQuery = {
-    currentData: requestsQuery.currentData && jobsQuery.currentData && settings,
-    error: queries.find((query) => query.error)?.error,
-    isFetching: queries.some((query) => query.isFetching),
-    refetch: () => Promise.all(queries.map((query) => query.refetch())),
-  };
+  const combinedQuery = combineQueries(
+    [settingsQuery, requestsQuery, jobsQuery],
+    requestsQuery.currentData && jobsQuery.currentData && settings,
+  );
 
   const isLicenceMissing = settings?.status === 'unsubmitted';
   useEffect(() => {

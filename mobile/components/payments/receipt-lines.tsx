@@ -1,6 +1,6 @@
 import type { Booking } from '@hearthcut/core/schemas/bookings';
 import type { Receipt } from '@hearthcut/core/schemas/payments';
-import { formatDate, toWallClock } from '@hearthcut/core/time-format';
+import { formatZonedDate } from '@hearthcut/core/time-format';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,7 +25,7 @@ export function ReceiptLines({ booking, receipt }: ReceiptLinesProps): ReactNode
   const { timeZone } = booking;
 
   function formatFullDate(instant: string): string {
-    return formatDate(toWallClock(instant, timeZone).date, 'withYear');
+    return formatZonedDate(instant, timeZone, 'withYear');
   }
 
   return (

@@ -1,3 +1,4 @@
+import { findAction } from '@hearthcut/core/booking-actions';
 import { LIMITS } from '@hearthcut/core/limits';
 import { getFirstName } from '@hearthcut/core/names';
 import type { Booking } from '@hearthcut/core/schemas/bookings';
@@ -8,30 +9,25 @@ import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDiscardGuard } from '../../hooks/use-discard-guard';
-import { useSnackbar } from '../../hooks/use-snackbar';
 import { useVisitTime } from '../../hooks/use-visit-time';
 import { useZodForm } from '../../hooks/use-zod-form';
-import { goBack } from '../../lib/navigation';
 import { useCreateReviewMutation } from '../../store/api/reviews-api';
 import { useRouteBooking } from '../booking-parts/booking-query-state';
 import { formatServiceNames } from '../booking-parts/service-names';
 import { Avatar } from '../common/avatar';
-import { Button } from '../common/button';
 import { EmptyState } from '../common/empty-state';
 import { FieldError } from '../common/field-error';
-import { FormError } from '../common/form-error';
-import { PinnedFooter } from '../common/pinned-footer';
 import { QueryState } from '../common/query-state';
 import { DetailScreen } from '../common/screen';
 import { ScreenBody } from '../common/screen-body';
 import { Skeleton, SkeletonBlock } from '../common/skeleton';
+import { SubmitFooter } from '../common/submit-footer';
 import { Text } from '../common/text';
 import { TextField } from '../common/text-field';
 import { StarInput } from './star-input';
 
 function ReviewForm({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation('reviews');
-  const { showMessage } = useSnackbar();
   const { formatDay } = useVisitTime();
   const [createReview] = useCreateReviewMutation();
   const { control, handleSubmit, showServerError } = useZodForm(reviewInputSchema, {
@@ -43,31 +39,25 @@ function ReviewForm({ booking }: { booking: Booking }): ReactNode {
     control,
     name: 'rating',
   });
-  const { isDirty, isSubmitting } = useFormState({ control });
-  const { allowLeaving } = useDiscardGuard(isDirty);
+  const { isDirty } = useFormState({ control });
+  const { leaveWithMessage } = useDiscardGuard(isDirty);
 
   const postReview = handleSubmit(async (input) => {
     const { error } = await createReview(input);
     if (error) return showServerError(error);
-    showMessage(t('write.posted'));
-    allowLeaving();
-    goBack();
+    leaveWithMessage(t('write.posted'));
   });
 
   const { stylist, items, startAt, timeZone } = booking;
   return (
     <ScreenBody
       footer={
-        <PinnedFooter note={t('write.note')}>
-          <Button
-            label={t('write.submit')}
-            variant="go"
-            size="large"
-            isLoading={isSubmitting}
-            requiresNetwork
-            onPress={postReview}
-          />
-        </PinnedFooter>
+        <SubmitFooter
+          control={control}
+          note={t('write.note')}
+          label={t('write.submit')}
+          onPress={postReview}
+        />
       }
     >
       <View className="items-center gap-2 py-3">
@@ -89,7 +79,6 @@ function ReviewForm({ booking }: { booking: Booking }): ReactNode {
         characterLimit={LIMITS.maxLongTextLength}
         multiline
       />
-      <FormError control={control} />
     </ScreenBody>
   );
 }
@@ -130,7 +119,7 @@ export function WriteReviewScreen(): ReactNode {
     <DetailScreen title={t('write.title')}>
       <QueryState query={query} skeleton={<ReviewFormSkeleton />}>
         {(booking) =>
-          booking.actions.some(({ type }) => type === 'review') ? (
+          findAction(booking, 'review') ? (
             <ReviewForm booking={booking} />
           ) : (
             <ReviewClosed booking={booking} />

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../../hooks/use-snackbar';
 import { useReportProblemMutation } from '../../store/api/bookings-api';
 import { Button, type ButtonProps } from '../common/button';
-import { ReasonSheet } from '../common/reason-sheet';
+import { TextEntrySheet } from '../common/text-entry-sheet';
 import { hasOpenDispute } from './open-dispute';
 
 interface ReportProblemButtonProps {
@@ -42,7 +42,7 @@ export function ReportProblemButton({
         requiresNetwork
       />
       {isSheetOpen && (
-        <ReasonSheet
+        <TextEntrySheet
           title={t('problem.title')}
           message={t('problem.message')}
           fieldLabel={t('problem.field')}

@@ -6,7 +6,7 @@ import { useOtherParty } from '../../hooks/use-other-party';
 import { useSnackbar } from '../../hooks/use-snackbar';
 import { useReportSafetyMutation } from '../../store/api/bookings-api';
 import { IconButton } from '../common/icon-button';
-import { ReasonSheet } from '../common/reason-sheet';
+import { TextEntrySheet } from '../common/text-entry-sheet';
 import { SafetySheet } from './safety-sheet';
 
 interface SafetyButtonProps {
@@ -42,7 +42,7 @@ export function SafetyButton({ booking, variant }: SafetyButtonProps): ReactNode
         />
       )}
       {openSheet === 'report' && (
-        <ReasonSheet
+        <TextEntrySheet
           title={t('leave.title')}
           message={t('leave.message', { name })}
           fieldLabel={t('leave.field')}

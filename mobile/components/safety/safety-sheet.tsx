@@ -1,6 +1,6 @@
 import { findAction } from '@hearthcut/core/booking-actions';
 import type { Booking } from '@hearthcut/core/schemas/bookings';
-import { formatDate, toWallClock } from '@hearthcut/core/time-format';
+import { formatZonedDate } from '@hearthcut/core/time-format';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOtherParty } from '../../hooks/use-other-party';
@@ -35,7 +35,7 @@ export function SafetySheet({ booking, onReport, onClose }: SafetySheetProps): R
     const text = t('share.text', {
       name,
       // Never "Today": the friend may read it on another day.
-      date: formatDate(toWallClock(booking.startAt, booking.timeZone).date, 'long'),
+      date: formatZonedDate(booking.startAt, booking.timeZone, 'long'),
       timeRange: formatTimeRange(booking),
       address: booking.addressSnapshot?.line ?? booking.area,
       ref: booking.ref,

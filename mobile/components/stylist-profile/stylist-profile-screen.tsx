@@ -117,7 +117,7 @@ export function StylistProfileScreen(): ReactNode {
       {profile ? (
         <ScrollView
           refreshControl={<RefreshControl {...refreshProps} />}
-          scrollEventThrottle={32}
+          scrollEventThrottle={16}
           onScroll={({ nativeEvent }) =>
             setIsHeroHidden(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
           }

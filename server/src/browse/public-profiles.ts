@@ -1,6 +1,6 @@
 import { sumDurations } from '@hearthcut/core/durations';
 import { DomainError } from '@hearthcut/core/errors';
-import { roundPoint } from '@hearthcut/core/geo';
+import { getBasePoint, roundPoint } from '@hearthcut/core/geo';
 import type { Role } from '@hearthcut/core/schemas/accounts';
 import type { StylistProfile } from '@hearthcut/core/schemas/stylists';
 import { sql, type RawBuilder } from 'kysely';
@@ -12,7 +12,7 @@ import { prepareQuery, type Operand, type Placeholders } from '../database/prepa
 import type { QueryScope } from '../database/unit-of-work';
 import { getAvatarUrl, toPhoto } from '../photos/photo-urls';
 import { pickService, servicesColumn } from '../stylists/services';
-import { getBase, isBookableBy } from '../stylists/stylist-rows';
+import { isBookableBy } from '../stylists/stylist-rows';
 
 const portfolioIdsColumn = sql<string[]>`array(
   select id from photos
@@ -70,7 +70,7 @@ export async function getPublicProfile(
 ): Promise<StylistProfile> {
   const lookup = { stylistId, viewerId: viewer.id, viewerRole: viewer.role };
   const stylist = await profileQuery.executeTakeFirstOrThrow(db, lookup, createUnlistedError);
-  const base = getBase(stylist);
+  const base = getBasePoint(stylist);
   return {
     ...stylist,
     ...(base ? roundPoint(base) : { lat: null, lng: null }),

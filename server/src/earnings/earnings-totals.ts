@@ -1,5 +1,5 @@
 import { addDays, getWeekStart } from '@hearthcut/core/calendar-dates';
-import { fromEpochMinute } from '@hearthcut/core/durations';
+import { DAYS_PER_WEEK, fromEpochMinute } from '@hearthcut/core/durations';
 import type { EarningsSummary, EarningsWeek } from '@hearthcut/core/schemas/earnings';
 import { toWallClock } from '@hearthcut/core/time-format';
 import { getZonedDay } from '@hearthcut/core/zoned-days';
@@ -8,8 +8,6 @@ import type { Database } from '../database/connection';
 import type { QueryScope } from '../database/unit-of-work';
 import { getStylistRow } from '../stylists/stylist-rows';
 import { calculateJobEarnings, isMoneyDue, listEarningsEntries } from './earnings-entries';
-
-const DAYS_PER_WEEK = 7;
 
 export async function getEarningsSummary(
   db: Database,

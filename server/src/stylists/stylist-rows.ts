@@ -1,4 +1,4 @@
-import { calculateDistanceKm, type Point } from '@hearthcut/core/geo';
+import { calculateDistanceKm, getBasePoint, type Point } from '@hearthcut/core/geo';
 import type { Licence } from '@hearthcut/core/schemas/stylist-settings';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Database, Tables } from '../database/connection';
@@ -38,16 +38,9 @@ export function isBookableBy(clientId: Operand<string>): RawBuilder<boolean> {
   )`;
 }
 
-export function getBase({
-  baseLat,
-  baseLng,
-}: Pick<StylistRow, 'baseLat' | 'baseLng'>): Point | null {
-  return baseLat === null || baseLng === null ? null : { lat: baseLat, lng: baseLng };
-}
-
 /** Infinite for a stylist who has no base. */
 export function getDistanceFromBaseKm(stylist: StylistRow, point: Point): number {
-  const base = getBase(stylist);
+  const base = getBasePoint(stylist);
   return base ? calculateDistanceKm(base, point) : Infinity;
 }
 

@@ -1,4 +1,5 @@
 import { createFieldError, DomainError } from '@hearthcut/core/errors';
+import { getBasePoint } from '@hearthcut/core/geo';
 import {
   setupStepSchema,
   type LicenceInput,
@@ -13,7 +14,7 @@ import { runInTransaction } from '../database/unit-of-work';
 import { notifyAdmins } from '../notifications/notify';
 import { deleteSupersededPhotos } from '../photos/photos';
 import { listServices } from './services';
-import { getBase, getLicence, getStylistRow, lockStylist } from './stylist-rows';
+import { getLicence, getStylistRow, lockStylist } from './stylist-rows';
 
 export async function getStylistSettings(
   db: Database,
@@ -23,7 +24,7 @@ export async function getStylistSettings(
   const services = await listServices(db, stylistId);
   const isStepDone: Record<SetupStep, boolean> = {
     approval: stylist.status === 'approved',
-    base: getBase(stylist) !== null,
+    base: getBasePoint(stylist) !== null,
     services: services.length > 0,
     hours: stylist.availability.rules.length > 0,
   };

@@ -1,3 +1,4 @@
+import { getBasePoint } from '@hearthcut/core/geo';
 import type { Availability } from '@hearthcut/core/schemas/availability';
 import type { StylistSettings } from '@hearthcut/core/schemas/stylist-settings';
 import { useState, type ReactNode } from 'react';
@@ -18,7 +19,6 @@ import { QueryState } from '../../common/query-state';
 import { DetailScreen } from '../../common/screen';
 import { ScreenBody } from '../../common/screen-body';
 import { RowGroupSkeleton } from '../../common/skeleton';
-import { getBasePoint } from '../base-point';
 import { ClashBanner } from '../clash-banner';
 import { BlockedDates } from './blocked-dates';
 import { ServiceRadius } from './service-radius';

@@ -1,4 +1,5 @@
 import type { Point } from '@hearthcut/core/geo';
+import { getBasePoint } from '@hearthcut/core/geo';
 import { LIMITS } from '@hearthcut/core/limits';
 import { formatDecimalAmount } from '@hearthcut/core/money';
 import type { StylistSettings } from '@hearthcut/core/schemas/stylist-settings';
@@ -6,9 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../../hooks/use-discard-guard';
-import { useSnackbar } from '../../../hooks/use-snackbar';
 import { useZodForm } from '../../../hooks/use-zod-form';
-import { goBack } from '../../../lib/navigation';
 import {
   useGetStylistSettingsQuery,
   useUpdateStylistSettingsMutation,
@@ -23,14 +22,12 @@ import { SectionHeader } from '../../common/section-header';
 import { SubmitFooter } from '../../common/submit-footer';
 import { TextField } from '../../common/text-field';
 import { AvatarEditor } from '../../photos/avatar-editor';
-import { getBasePoint } from '../base-point';
 import { detailsFormSchema } from './details-schema';
 import { TimeZoneField } from './time-zone-field';
 
 function DetailsForm({ settings }: { settings: StylistSettings }): ReactNode {
   const { t } = useTranslation(['business', 'common']);
-  const { showMessage } = useSnackbar();
-  const [updateSettings, { isLoading }] = useUpdateStylistSettingsMutation();
+  const [updateSettings] = useUpdateStylistSettingsMutation();
   const { control, handleSubmit, setError, clearErrors, showServerError } = useZodForm(
     detailsFormSchema,
     {
@@ -43,7 +40,7 @@ function DetailsForm({ settings }: { settings: StylistSettings }): ReactNode {
   const [initialBase] = useState(getBasePoint(settings));
   const [base, setBase] = useState(initialBase);
   const { isDirty } = useFormState({ control });
-  const { allowLeaving } = useDiscardGuard(isDirty || base !== initialBase);
+  const { leaveWithMessage } = useDiscardGuard(isDirty || base !== initialBase);
 
   function moveBase(point: Point | null): void {
     clearErrors('baseLine');
@@ -57,9 +54,7 @@ function DetailsForm({ settings }: { settings: StylistSettings }): ReactNode {
     }
     const { error } = await updateSettings({ ...fields, baseLat: base?.lat, baseLng: base?.lng });
     if (error) return showServerError(error);
-    showMessage(t('details.saved'));
-    allowLeaving();
-    goBack();
+    leaveWithMessage(t('details.saved'));
   });
 
   return (
@@ -69,7 +64,6 @@ function DetailsForm({ settings }: { settings: StylistSettings }): ReactNode {
           control={control}
           label={t('common:actions.saveChanges')}
           onPress={submitForm}
-          isLoading={isLoading}
         />
       }
     >

@@ -4,9 +4,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../../hooks/use-confirm';
 import { useDiscardGuard } from '../../../hooks/use-discard-guard';
-import { useSnackbar } from '../../../hooks/use-snackbar';
 import { useZodForm } from '../../../hooks/use-zod-form';
-import { goBack } from '../../../lib/navigation';
 import {
   useGetStylistSettingsQuery,
   useSubmitLicenceMutation,
@@ -27,9 +25,8 @@ function LicenceForm({ settings }: { settings: StylistSettings }): ReactNode {
   const { t } = useTranslation('business');
   const { status, licence } = settings;
   const confirm = useConfirm();
-  const { showMessage } = useSnackbar();
   const uploader = usePhotoUpload('licence');
-  const [submitLicence, { isLoading }] = useSubmitLicenceMutation();
+  const [submitLicence] = useSubmitLicenceMutation();
   const { control, handleSubmit, showServerError } = useZodForm(licenceInputSchema, {
     number: licence?.number ?? '',
     region: licence?.region ?? '',
@@ -37,7 +34,7 @@ function LicenceForm({ settings }: { settings: StylistSettings }): ReactNode {
     ownEquipment: licence !== null,
   });
   const { isDirty } = useFormState({ control });
-  const { allowLeaving } = useDiscardGuard(isDirty);
+  const { leaveWithMessage } = useDiscardGuard(isDirty);
 
   function confirmNewReview(): Promise<boolean> {
     return confirm({
@@ -51,9 +48,7 @@ function LicenceForm({ settings }: { settings: StylistSettings }): ReactNode {
     if (status === 'approved' && !(await confirmNewReview())) return;
     const { error } = await submitLicence(input);
     if (error) return showServerError(error);
-    showMessage(t('licence.sent'));
-    allowLeaving();
-    goBack();
+    leaveWithMessage(t('licence.sent'));
   });
 
   const isAlreadySubmitted = !isDirty && (status === 'approved' || status === 'pending');
@@ -62,7 +57,6 @@ function LicenceForm({ settings }: { settings: StylistSettings }): ReactNode {
       control={control}
       label={t('licence.submit')}
       onPress={submitForm}
-      isLoading={isLoading}
       isDisabled={isAlreadySubmitted || uploader.pendingUploads.length > 0}
     />
   );

@@ -13,9 +13,7 @@ import { View } from 'react-native';
 import * as z from 'zod';
 import { useConfirm } from '../../../hooks/use-confirm';
 import { useDiscardGuard } from '../../../hooks/use-discard-guard';
-import { useSnackbar } from '../../../hooks/use-snackbar';
 import { useZodForm } from '../../../hooks/use-zod-form';
-import { goBack } from '../../../lib/navigation';
 import {
   useCreateServiceMutation,
   useDeleteServiceMutation,
@@ -45,7 +43,6 @@ interface ServiceFormProps {
 export function ServiceForm({ service, travelFeeCents }: ServiceFormProps): ReactNode {
   const { t } = useTranslation(['business', 'common']);
   const confirm = useConfirm();
-  const { showMessage } = useSnackbar();
   const [createService] = useCreateServiceMutation();
   const [updateService] = useUpdateServiceMutation();
   const [deleteService, { isLoading: isDeleting }] = useDeleteServiceMutation();
@@ -57,23 +54,17 @@ export function ServiceForm({ service, travelFeeCents }: ServiceFormProps): Reac
   });
   const category = useController({ control, name: 'category' });
   const [typedPrice, typedDuration] = useWatch({ control, name: ['priceCents', 'durationMin'] });
-  const { isDirty, isSubmitting } = useFormState({ control });
-  const { allowLeaving } = useDiscardGuard(isDirty);
+  const { isDirty } = useFormState({ control });
+  const { leaveWithMessage } = useDiscardGuard(isDirty);
   const priceCents = serviceFormSchema.shape.priceCents.safeParse(typedPrice).data;
   const durationMin = serviceFormSchema.shape.durationMin.safeParse(typedDuration).data;
-
-  function closeForm(message: string): void {
-    showMessage(message);
-    allowLeaving();
-    goBack();
-  }
 
   const submitForm = handleSubmit(async (input) => {
     const { error } = await (service
       ? updateService({ serviceId: service.id, ...input })
       : createService(input));
     if (error) showServerError(error);
-    else closeForm(t('service.saved'));
+    else leaveWithMessage(t('service.saved'));
   });
 
   async function confirmDeletion({ id, name }: Service): Promise<void> {
@@ -86,19 +77,12 @@ export function ServiceForm({ service, travelFeeCents }: ServiceFormProps): Reac
     if (!isConfirmed) return;
     const { error } = await deleteService(id);
     if (error) showServerError(error);
-    else closeForm(t('service.deleted'));
+    else leaveWithMessage(t('service.deleted'));
   }
 
   return (
     <ScreenBody
-      footer={
-        <SubmitFooter
-          control={control}
-          label={t('service.save')}
-          onPress={submitForm}
-          isLoading={isSubmitting}
-        />
-      }
+      footer={<SubmitFooter control={control} label={t('service.save')} onPress={submitForm} />}
     >
       <View className="gap-1">
         <SectionHeader size="small" title={t('service.category')} />

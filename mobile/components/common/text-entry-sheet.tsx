@@ -10,39 +10,43 @@ import { Sheet } from './sheet';
 import { Text } from './text';
 import { TextField } from './text-field';
 
-interface ReasonSheetProps extends PropsWithChildren {
+interface TextEntrySheetProps extends PropsWithChildren {
   title: string;
   message?: string;
   /** Defaults to "Reason". */
   fieldLabel?: string;
+  hint?: string;
+  initialText?: string;
   /** Defaults to core's `reasonSchema`, which requires text. */
   schema?: z.ZodString;
   confirmLabel: string;
   variant?: ButtonProps['variant'];
   /** The sheet closes when this resolves. When it rejects, the error shows and the text is kept. */
-  onSubmit: (reason: string) => Promise<unknown>;
+  onSubmit: (text: string) => Promise<unknown>;
   onClose: () => void;
 }
 
 /** A sheet with one text field and a button. `children` go above the field. */
-export function ReasonSheet({
+export function TextEntrySheet({
   title,
   message,
   fieldLabel,
+  hint,
+  initialText = '',
   schema = reasonSchema,
   confirmLabel,
   variant = 'go',
   onSubmit,
   onClose,
   children,
-}: ReasonSheetProps): ReactNode {
+}: TextEntrySheetProps): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, showServerError } = useZodForm(z.object({ reason: schema }), {
-    reason: '',
+  const { control, handleSubmit, showServerError } = useZodForm(z.object({ text: schema }), {
+    text: initialText,
   });
   const { isDirty, isSubmitting } = useFormState({ control });
-  const submitForm = handleSubmit(({ reason }) =>
-    onSubmit(reason).then(() => onClose(), showServerError),
+  const submitForm = handleSubmit(({ text }) =>
+    onSubmit(text).then(() => onClose(), showServerError),
   );
 
   return (
@@ -51,8 +55,9 @@ export function ReasonSheet({
       {children}
       <TextField
         control={control}
-        name="reason"
+        name="text"
         label={fieldLabel ?? t('reason')}
+        hint={hint}
         multiline
         characterLimit={schema.maxLength ?? undefined}
       />
