@@ -34,6 +34,8 @@ export async function fetchLatestCode(
 /** Signs in through the real code flow, reading the code from the SMS stand-in. */
 export async function signInAs(client: ApiClient, { name, phone }: DemoLogin): Promise<string> {
   const { transport, session } = client;
+  // Switching roles back and forth would soon use up a phone's five codes.
+  await transport.sendRequest({ method: 'DELETE', url: '/dev/rate-limits' });
   await transport.sendRequest({ method: 'POST', url: '/auth/code', data: { phone } });
   await session.signOut();
   const data = { phone, code: await fetchLatestCode(client, phone) };

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@hearthcut/core/durations';
 import { expect } from 'vitest';
 import { test } from '../../test/support/api-test';
+import type { TestApi } from '../../test/support/test-api';
 import { createClient, generatePhone } from '../../test/support/users';
 import { createBookingAt, payBooking } from '../../test/support/visits';
 import { waitUntil } from '../../test/support/wait-until';
@@ -40,6 +41,29 @@ test('/dev/clock replies once what fell due is delivered', async ({ api, client,
     `select message from dev.pushes where message->>'kind' = 'payment_reminder'`,
   );
   expect(rows).toMatchObject([{ message: { userId: client.id, bookingId: booking.id } }]);
+});
+
+async function exhaustCodeLimit(api: TestApi) {
+  const phone = generatePhone();
+  for (let count = 0; count < 5; count++) await api.stranger.post('/auth/code', { phone });
+  await expect(api.stranger.post('/auth/code', { phone })).rejects.toMatchObject({ status: 429 });
+  return phone;
+}
+
+test('/dev/clock ends the rate-limit windows that it passes', async ({ api }) => {
+  const phone = await exhaustCodeLimit(api);
+
+  await api.advanceClock(HOUR_MS);
+
+  await expect(api.stranger.post('/auth/code', { phone })).resolves.toEqual({});
+});
+
+test('DELETE /dev/rate-limits lets a limited phone ask for a code again', async ({ api }) => {
+  const phone = await exhaustCodeLimit(api);
+
+  await api.stranger.delete('/dev/rate-limits');
+
+  await expect(api.stranger.post('/auth/code', { phone })).resolves.toEqual({});
 });
 
 test('/dev/clock refuses to move back', async ({ api }) => {

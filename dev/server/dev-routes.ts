@@ -56,11 +56,21 @@ export function registerDevRoutes(
       if (target < addMilliseconds(clock.now(), -MINUTE_MS)) {
         throw createFieldError('now', 'invalid_input', 'The clock only moves forward.');
       }
-      if (target > clock.now()) await clock.setNow(target);
+      const jumpMs = target.getTime() - clock.now().getTime();
+      if (jumpMs > 0) {
+        await clock.setNow(target);
+        // The rate limiter reads the system clock, so its windows are shortened instead.
+        await pool.query('update rate_limits set expire = expire - $1', [jumpMs]);
+      }
       await runSweep(context);
       await waitForDueJobs(pool);
       return { now: clock.now() };
     },
+  });
+
+  app.delete('/dev/rate-limits', { config }, async () => {
+    await pool.query('delete from rate_limits');
+    return {};
   });
 
   app.post('/dev/cards', {

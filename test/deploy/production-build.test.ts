@@ -135,6 +135,7 @@ describe('the production server', () => {
     ['GET', '/dev/outbox'],
     ['GET', '/dev/logins'],
     ['POST', '/dev/clock'],
+    ['DELETE', '/dev/rate-limits'],
     ['POST', '/dev/cards'],
     ['POST', '/dev/faults'],
   ] as const)('has no %s %s', async ([method, path]) => {
