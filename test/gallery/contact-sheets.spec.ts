@@ -2,17 +2,16 @@ import { test } from '@playwright/test';
 import { mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
-import { colors } from '../../mobile/constants/theme';
 import { CATALOGUE } from './catalogue/catalogue';
 import { joinImages, SCREENSHOTS_DIRECTORY } from './support/images';
 
 const OUTPUT_DIRECTORY = path.join(SCREENSHOTS_DIRECTORY, 'contact-sheets');
-const GRID = { columnCount: 6, gap: 16, background: colors.outline };
+const GRID = { columnCount: 6, gap: 16, background: 'dimgrey' };
 
 /** Writes `caption` in the space of the status bar. */
 function addCaption(imagePath: string, caption: string) {
   const svg = `<svg width="320" height="40">
-    <text x="16" y="26" font-family="sans-serif" font-size="14" fill="${colors.secondary}">${caption}</text>
+    <text x="16" y="26" font-family="sans-serif" font-size="14" fill="silver">${caption}</text>
   </svg>`;
   return sharp(imagePath)
     .composite([{ input: Buffer.from(svg) }])

@@ -44,6 +44,8 @@ export function CodeInput({ ref, code, onChange }: CodeInputProps): ReactNode {
       maxLength={undefined}
       renderCell={renderDigitBox}
       rootStyle={{ gap: spacing.small }}
+      // The library leaves the field's own text faintly visible over the boxes.
+      textInputStyle={{ color: 'transparent' }}
       inputMode="numeric"
       keyboardAppearance="dark"
       autoFocus
