@@ -14,7 +14,7 @@ function addCaption(imagePath: string, caption: string) {
     <text x="16" y="26" font-family="sans-serif" font-size="14" fill="silver">${caption}</text>
   </svg>`;
   return sharp(imagePath)
-    .composite([{ input: Buffer.from(svg) }])
+    .composite([{ input: Buffer.from(svg), gravity: 'northwest' }])
     .toBuffer();
 }
 

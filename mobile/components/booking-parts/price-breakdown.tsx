@@ -15,10 +15,16 @@ interface PriceBreakdownProps {
   };
   /** Adds the tip and a final total, as on Pay and on a receipt. */
   charge?: { tipCents: number; tipPercent?: number; totalLabel: string; totalCents: number };
+  /** Plays the total down, where the caller adds a last line of its own. */
+  isSubtotal?: boolean;
 }
 
 /** The one breakdown for quotes, bookings and receipts. It only displays: it never adds up. */
-export function PriceBreakdown({ price, charge }: PriceBreakdownProps): ReactNode {
+export function PriceBreakdown({
+  price,
+  charge,
+  isSubtotal = charge !== undefined,
+}: PriceBreakdownProps): ReactNode {
   const { t } = useTranslation('booking-parts');
   const { formatMoney } = useMoney(price.currency);
   return (
@@ -36,13 +42,13 @@ export function PriceBreakdown({ price, charge }: PriceBreakdownProps): ReactNod
         value={formatMoney(price.platformFeeCents)}
       />
       <Divider />
-      {charge ? (
+      <ValueRow
+        label={t(isSubtotal ? 'price.bookingTotal' : 'price.total')}
+        value={formatMoney(price.totalCents)}
+        emphasis={isSubtotal ? 'subtotal' : 'total'}
+      />
+      {charge && (
         <>
-          <ValueRow
-            label={t('price.bookingTotal')}
-            value={formatMoney(price.totalCents)}
-            emphasis="subtotal"
-          />
           <ValueRow
             label={
               charge.tipPercent
@@ -58,8 +64,6 @@ export function PriceBreakdown({ price, charge }: PriceBreakdownProps): ReactNod
             emphasis="total"
           />
         </>
-      ) : (
-        <ValueRow label={t('price.total')} value={formatMoney(price.totalCents)} emphasis="total" />
       )}
     </View>
   );

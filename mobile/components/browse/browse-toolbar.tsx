@@ -86,7 +86,6 @@ export function BrowseToolbar({
         />
       </View>
       <CategoryChips
-        layout="scroll"
         value={filters.service}
         onChange={(service) => onFiltersChange({ ...filters, service })}
       />

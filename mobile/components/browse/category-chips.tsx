@@ -6,7 +6,6 @@ import { ChipGroup } from '../common/chip-group';
 interface CategoryChipsProps {
   value: ServiceCategory | undefined;
   onChange: (category: ServiceCategory | undefined) => void;
-  layout: 'wrap' | 'scroll';
 }
 
 export function CategoryChips(props: CategoryChipsProps): ReactNode {
@@ -18,6 +17,7 @@ export function CategoryChips(props: CategoryChipsProps): ReactNode {
   return (
     <ChipGroup<ServiceCategory | undefined>
       label={t('filters.category')}
+      layout="scroll"
       options={options}
       {...props}
     />

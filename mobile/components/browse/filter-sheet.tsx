@@ -79,6 +79,7 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps): Re
       <View>
         <SectionHeader size="small" title={t('filters.sort')} />
         <ChipGroup
+          layout="scroll"
           label={t('filters.sort')}
           options={sortOptions}
           value={draft.sort}
@@ -88,7 +89,6 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps): Re
       <View>
         <SectionHeader size="small" title={t('filters.category')} />
         <CategoryChips
-          layout="wrap"
           value={draft.service}
           onChange={(service) => setDraft({ ...draft, service })}
         />
@@ -101,6 +101,7 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps): Re
       <View>
         <SectionHeader size="small" title={t('filters.price')} />
         <ChipGroup
+          layout="scroll"
           label={t('filters.price')}
           options={priceOptions}
           value={priceText}

@@ -72,6 +72,7 @@ export function TimeFilter({ date, startMin, onChange }: TimeFilterProps): React
           }}
         />
         <ChipGroup<string | undefined>
+          layout="scroll"
           label={t('filters.day')}
           options={[{ value: undefined, label: t('filters.anyDay') }, ...dayOptions]}
           value={date}
@@ -90,6 +91,7 @@ export function TimeFilter({ date, startMin, onChange }: TimeFilterProps): React
             }}
           />
           <ChipGroup<number | undefined>
+            layout="scroll"
             label={t('filters.time')}
             options={[{ value: undefined, label: t('filters.anyTime') }, ...timeOptions]}
             value={startMin}

@@ -45,7 +45,7 @@ function StylistShare({ booking }: { booking: Booking }): ReactNode {
 export function JobPrice({ booking }: { booking: Booking }): ReactNode {
   return (
     <Card variant="raised">
-      <PriceBreakdown price={booking} />
+      <PriceBreakdown price={booking} isSubtotal />
       <Divider />
       <StylistShare booking={booking} />
     </Card>
