@@ -16,11 +16,11 @@ const SUGGESTED_START_MINS = [9, 12, 15, 18].map((hour) => hour * 60);
 
 type TimeChoice = Pick<Filters, 'date' | 'startMin'>;
 
-/** Appends a value from a picker to the suggested ones, unless it is among them. */
+/** Puts a value from a picker first, where the row shows it, unless it is already suggested. */
 function includeChosen<Value>(suggestions: Value[], chosen: Value | undefined): Value[] {
   return chosen === undefined || suggestions.includes(chosen)
     ? suggestions
-    : [...suggestions, chosen];
+    : [chosen, ...suggestions];
 }
 
 interface TimeFilterProps extends TimeChoice {
@@ -44,11 +44,11 @@ export function TimeFilter({ date, startMin, onChange }: TimeFilterProps): React
   const suggestedDates = Array.from({ length: SUGGESTED_DAY_COUNT }, (_, index) =>
     addDays(today, index),
   );
-  const dayOptions = includeChosen(suggestedDates, date).map((value, index) => ({
-    value,
-    label:
-      relativeLabels[index] ?? formatDate(value, index < SUGGESTED_DAY_COUNT ? 'weekday' : 'short'),
-  }));
+  const dayOptions = includeChosen(suggestedDates, date).map((value) => {
+    const index = suggestedDates.indexOf(value);
+    const label = relativeLabels[index] ?? formatDate(value, index >= 0 ? 'weekday' : 'short');
+    return { value, label };
+  });
   const timeOptions = includeChosen(SUGGESTED_START_MINS, startMin).map((value) => ({
     value,
     label: formatMinuteOfDay(value),

@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 import { toApiError } from '../../lib/api/api-error';
 import type { Unsubscribe } from '../../lib/device/ports';
 import { accountApi } from '../api/account-api';
+import { addressesApi } from '../api/addresses-api';
 import { bookingsApi } from '../api/bookings-api';
 import {
   fillBookingCacheEntry,
@@ -46,6 +47,7 @@ export function syncOfflineCache(): AppThunk<Unsubscribe> {
         const scopes = role ? PREFETCHED_SCOPES[role] : [];
         const queries = [
           dispatch(accountApi.endpoints.getAccount.initiate(undefined, { forceRefetch: true })),
+          ...(role === 'client' ? [dispatch(addressesApi.endpoints.listAddresses.initiate())] : []),
           // A restored list is refetched when the socket connects, or else by the next poll.
           ...scopes.map((scope) =>
             dispatch(bookingsApi.endpoints.listBookings.initiate(scope, { forceRefetch: false })),
