@@ -6,7 +6,7 @@ import { listZonedDays, resolveWallClockRange } from './zoned-days';
 
 export const SLOT_STEP_MIN = 15;
 export const TRAVEL_BUFFER_MIN = 30;
-export const MIN_NOTICE_MIN = 120;
+const MIN_NOTICE_MIN = 120;
 
 /** All that decides a stylist's free time. Instants in this module are epoch minutes. */
 export interface Calendar extends Availability {

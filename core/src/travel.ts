@@ -7,10 +7,10 @@ const ASSUMED_SPEED_KMH = 20;
 /** Time to pack up after one job and set up at the next. */
 const CHANGEOVER_MIN = 10;
 
-export const POSITION_MAX_AGE_MS = 2 * MINUTE_MS;
+const POSITION_MAX_AGE_MS = 2 * MINUTE_MS;
 export const LOCATION_SHARING_AFTER_START_MS = 2 * HOUR_MS;
 
-export function estimateTravelMinutes(distanceKm: number): number {
+function estimateTravelMinutes(distanceKm: number): number {
   return Math.max(1, Math.ceil((distanceKm / ASSUMED_SPEED_KMH) * 60));
 }
 

@@ -1,19 +1,13 @@
 import { addMilliseconds, MINUTE_MS } from '@hearthcut/core/durations';
-import type { Role, TokenPair } from '@hearthcut/core/schemas/accounts';
+import type { TokenPair } from '@hearthcut/core/schemas/accounts';
 import type { Booking } from '@hearthcut/core/schemas/bookings';
 import type { Page } from '@hearthcut/core/schemas/common';
 import { formatDateTime } from '@hearthcut/core/time-format';
 import type { ApiClient } from '../../mobile/lib/api/api-client';
+import type { DemoLogin } from '../demo/demo-logins';
 
 /** Close enough to the start for both "On the way" and "Arrived" to be open. */
 const SKIP_LEAD_MS = 20 * MINUTE_MS;
-
-export interface DemoLogin {
-  name: string;
-  role: Role;
-  phone: string;
-  description: string;
-}
 
 export async function fetchDemoLogins({ transport }: ApiClient): Promise<DemoLogin[]> {
   const { items } = await transport.sendRequest<{ items: DemoLogin[] }>({ url: '/dev/logins' });

@@ -1,11 +1,12 @@
+import { useState, type ReactNode } from 'react';
+import { Linking, ScrollView, View } from 'react-native';
 import { Icon, type IconName } from '../../mobile/components/common/icon';
 import { Text } from '../../mobile/components/common/text';
 import { Touchable } from '../../mobile/components/common/touchable';
 import type { ApiClient } from '../../mobile/lib/api/api-client';
 import { toApiError } from '../../mobile/lib/api/api-error';
-import { useState, type ReactNode } from 'react';
-import { Linking, ScrollView, View } from 'react-native';
-import { fetchDemoLogins, signInAs, skipToNextVisit, type DemoLogin } from './dev-actions';
+import type { DemoLogin } from '../demo/demo-logins';
+import { fetchDemoLogins, signInAs, skipToNextVisit } from './dev-actions';
 import { usePolledValue } from './use-polled-value';
 
 const ROLE_ICONS = {

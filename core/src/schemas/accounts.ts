@@ -12,13 +12,13 @@ export type Role = z.infer<typeof roleSchema>;
 
 const PHONE_MESSAGE = 'Enter a full mobile number, like 07700 900123.';
 
-export const phoneSchema = z
+const phoneSchema = z
   .string(PHONE_MESSAGE)
   .max(60, PHONE_MESSAGE)
   .transform(normalizePhone)
   .pipe(z.string(PHONE_MESSAGE));
 
-export const nameSchema = createLineSchema(LIMITS.maxNameLength).min(1, 'Enter your name.');
+const nameSchema = createLineSchema(LIMITS.maxNameLength).min(1, 'Enter your name.');
 
 export const codeRequestSchema = z.object({ phone: phoneSchema });
 export type CodeRequest = z.infer<typeof codeRequestSchema>;

@@ -96,7 +96,7 @@ export const timelineEventSchema = z.object({
 });
 export type TimelineEvent = z.infer<typeof timelineEventSchema>;
 
-export const adminPaymentSchema = z.object({
+const adminPaymentSchema = z.object({
   id: replyIdSchema,
   kind: paymentKindSchema,
   attempt: z.number(),
@@ -108,7 +108,6 @@ export const adminPaymentSchema = z.object({
   failureReason: z.string().nullable(),
   createdAt: replyInstantSchema,
 });
-export type AdminPayment = z.infer<typeof adminPaymentSchema>;
 
 export const adminBookingSchema = z.object({
   booking: bookingSchema,

@@ -1,4 +1,5 @@
 import type { Point } from '@hearthcut/core/geo';
+import type { PingResult } from '../../tasks/location-task';
 import type { ApiClient } from './api-client';
 import { isRefusal, toApiError } from './api-error';
 
@@ -7,7 +8,7 @@ export async function postLocationPing(
   { session, sendRequest }: ApiClient,
   bookingId: string,
   point: Point,
-): Promise<'sent' | 'refused' | 'failed'> {
+): Promise<PingResult> {
   try {
     if (!session.getCredentials()) await session.restoreTokens();
     await sendRequest({ method: 'POST', url: `/bookings/${bookingId}/location`, data: point });
