@@ -171,3 +171,19 @@ test('with no saved address, Home browses from the device’s position', async (
 
   await expectCards(page, [stylist.name]);
 });
+
+test('the booking form opens on the day that the client filtered by', async ({
+  client,
+  stylist,
+  openApp,
+}) => {
+  const page = await openApp(client);
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByRole('radio', { name: 'Tomorrow' }).click();
+  await page.getByRole('button', { name: 'Apply' }).click();
+
+  await page.getByRole('article', { name: stylist.name }).getByText('Free tomorrow').click();
+  await page.getByRole('button', { name: 'Book Cut & finish' }).click();
+
+  await expect(page.getByRole('radio', { name: 'Tuesday 15 June' })).toBeChecked();
+});

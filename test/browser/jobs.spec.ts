@@ -1,6 +1,7 @@
-import { readFile } from 'node:fs/promises';
+import { DAY_MS } from '@hearthcut/core/durations';
 import { expect } from '@playwright/test';
 import ICAL from 'ical.js';
+import { readFile } from 'node:fs/promises';
 import { HAIRCUT, HOME_ADDRESS, STYLIST_BASE, VISIT_START } from '../support/defaults';
 import { createClient, createStylist } from '../support/users';
 import { createBookingAt, requestBooking } from '../support/visits';
@@ -166,4 +167,19 @@ test('a job is added to the calendar as an .ics file', async ({ client, stylist,
   const event = new ICAL.Event(calendar.getFirstSubcomponent('vevent')!);
   expect(download.suggestedFilename()).toBe(`hearthcut-${booking.ref}.ics`);
   expect(event.startDate.toJSDate()).toEqual(new Date(VISIT_START));
+});
+
+test('a job left unfinished days ago is listed apart from today’s', async ({
+  api,
+  client,
+  stylist,
+  openApp,
+}) => {
+  await createBookingAt('confirmed', client, stylist);
+  await api.moveClockTo(Date.parse(VISIT_START) + 2 * DAY_MS);
+
+  const page = await openApp(stylist);
+
+  await expect(page.getByRole('heading', { name: 'Left unfinished' })).toBeVisible();
+  await expect(page.getByText('No jobs today')).toBeVisible();
 });

@@ -15,7 +15,7 @@ import { ScreenBody } from '../common/screen-body';
 import { Skeleton, SkeletonBlock } from '../common/skeleton';
 import { BookingForm } from './booking-form';
 
-type BookParams = { stylistId: string; serviceId?: string; fromBookingId?: string };
+type BookParams = { stylistId: string; serviceId?: string; date?: string; fromBookingId?: string };
 
 function FormSkeleton(): ReactNode {
   return (
@@ -34,7 +34,7 @@ function FormSkeleton(): ReactNode {
 
 export function BookScreen(): ReactNode {
   const { t } = useTranslation('booking-form');
-  const { stylistId, serviceId, fromBookingId } = useLocalSearchParams<BookParams>();
+  const { stylistId, serviceId, date, fromBookingId } = useLocalSearchParams<BookParams>();
   const stylistQuery = useGetStylistQuery(stylistId);
   const previousQuery = useGetBookingQuery(fromBookingId || skipToken);
   const profile = stylistQuery.currentData;
@@ -49,7 +49,7 @@ export function BookScreen(): ReactNode {
         />
       );
     }
-    if (!fromBookingId) return <BookingForm stylist={stylist} serviceId={serviceId} />;
+    if (!fromBookingId) return <BookingForm stylist={stylist} serviceId={serviceId} date={date} />;
     return (
       <QueryState query={previousQuery} skeleton={<FormSkeleton />}>
         {(previous) => <BookingForm stylist={stylist} previous={previous} />}

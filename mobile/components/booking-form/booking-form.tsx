@@ -26,16 +26,18 @@ import { useBookingForm, type MissingPart } from './use-booking-form';
 interface BookingFormProps {
   stylist: StylistProfile;
   serviceId?: string;
+  /** The day to open on. */
+  date?: string;
   /** The booking being repeated. */
   previous?: Booking;
 }
 
-export function BookingForm({ stylist, serviceId, previous }: BookingFormProps): ReactNode {
+export function BookingForm({ stylist, serviceId, date, previous }: BookingFormProps): ReactNode {
   const { t } = useTranslation(['booking-form', 'common']);
   const { showError } = useSnackbar();
   const form = useBookingForm(
     stylist,
-    previous ? createRebookDraft(previous) : createDraft(serviceId),
+    previous ? createRebookDraft(previous) : createDraft(serviceId, date),
   );
   const [openSheet, setOpenSheet] = useState<'address' | 'card' | null>(null);
   const { draft, updateDraft, quote, address, card } = form;

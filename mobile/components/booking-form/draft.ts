@@ -3,7 +3,7 @@ import { calculatePrice, type PriceBreakdown } from '@hearthcut/core/pricing';
 import type { Booking, BookingItem, PatchTest } from '@hearthcut/core/schemas/bookings';
 import type { StylistProfile } from '@hearthcut/core/schemas/stylists';
 import { toWallClock } from '@hearthcut/core/time-format';
-import { NO_SLOT_SELECTION, type SlotSelection } from '../booking-parts/slot-picker';
+import { type SlotSelection } from '../booking-parts/slot-picker';
 
 export type DraftItem = Pick<BookingItem, 'serviceId' | 'forName'>;
 
@@ -21,11 +21,11 @@ export interface BookingDraft {
 
 export type Quote = PriceBreakdown & { items: BookingItem[] };
 
-export function createDraft(serviceId?: string): BookingDraft {
+export function createDraft(serviceId?: string, date?: string): BookingDraft {
   return {
     items: serviceId ? [{ serviceId, forName: null }] : [],
     patchTest: null,
-    slot: NO_SLOT_SELECTION,
+    slot: { date: date ?? null, startAt: null },
     addressId: null,
     paymentMethodId: null,
     notes: '',

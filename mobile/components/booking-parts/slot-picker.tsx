@@ -17,8 +17,6 @@ export interface SlotSelection {
   startAt: string | null;
 }
 
-export const NO_SLOT_SELECTION: SlotSelection = { date: null, startAt: null };
-
 /** The selected start, or null once it is no longer among the free times. */
 export function getFreeStart(slots: Slots | undefined, { startAt }: SlotSelection): string | null {
   return startAt && slots?.days.some(({ starts }) => starts.includes(startAt)) ? startAt : null;

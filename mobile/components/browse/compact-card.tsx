@@ -11,8 +11,8 @@ import { FavouriteButton } from '../favourites/favourite-button';
 import { RatingSummary } from '../reviews/rating-summary';
 import { AllInPrice } from '../stylist-profile/all-in-price';
 import { CoverFallback } from '../stylist-profile/cover-fallback';
-import { openStylistProfile } from '../stylist-profile/open-profile';
 import { NextFreeLine } from './next-free-line';
+import { openStylistProfile } from './open-profile';
 
 export function CompactCard({ stylist }: { stylist: StylistCard }): ReactNode {
   const { t } = useTranslation('browse');
@@ -20,7 +20,7 @@ export function CompactCard({ stylist }: { stylist: StylistCard }): ReactNode {
   const coverUrl = stylist.photoUrl ?? stylist.thumbnailUrls[0];
   return (
     <View role="article" aria-label={name} className={CARD_SURFACES.raised}>
-      <Touchable onPress={() => openStylistProfile(id)} className="flex-row gap-3 p-2">
+      <Touchable onPress={() => openStylistProfile(stylist)} className="flex-row gap-3 p-2">
         <View className="min-h-28 w-28 overflow-hidden rounded-photo">
           {coverUrl ? (
             <ApiImage url={coverUrl} className="flex-1" />

@@ -12,9 +12,9 @@ import { FavouriteButton } from '../favourites/favourite-button';
 import { RatingSummary } from '../reviews/rating-summary';
 import { AllInPrice } from '../stylist-profile/all-in-price';
 import { CoverFallback } from '../stylist-profile/cover-fallback';
-import { openStylistProfile } from '../stylist-profile/open-profile';
 import { PageIndicator, PhotoCarousel } from '../stylist-profile/photo-carousel';
 import { NextFreeLine } from './next-free-line';
+import { openStylistProfile } from './open-profile';
 
 const COVER_STYLE = { aspectRatio: 7 / 4 };
 
@@ -29,10 +29,10 @@ function CardCover({ stylist }: { stylist: StylistCard }): ReactNode {
           urls={thumbnailUrls}
           stylistName={name}
           onIndexChange={setPhotoIndex}
-          onPress={() => openStylistProfile(id)}
+          onPress={() => openStylistProfile(stylist)}
         />
       ) : (
-        <Touchable aria-label={name} onPress={() => openStylistProfile(id)} className="flex-1">
+        <Touchable aria-label={name} onPress={() => openStylistProfile(stylist)} className="flex-1">
           <CoverFallback stylist={stylist} />
         </Touchable>
       )}
@@ -57,7 +57,7 @@ export function LargeCard({ stylist }: { stylist: StylistCard }): ReactNode {
     <View role="article" aria-label={name} className="pb-1">
       <CardCover stylist={stylist} />
       <View>
-        <Touchable onPress={() => openStylistProfile(id)} className="gap-1 pt-2.5">
+        <Touchable onPress={() => openStylistProfile(stylist)} className="gap-1 pt-2.5">
           <Text variant="section" numberOfLines={2} className="pr-10">
             {name}
           </Text>

@@ -13,7 +13,6 @@ import { Card } from '../common/card';
 import { IconLine } from '../common/icon-line';
 import { Text } from '../common/text';
 import { RatingSummary } from '../reviews/rating-summary';
-import { openStylistProfile } from '../stylist-profile/open-profile';
 import { UnavailableBanner } from '../stylist-profile/unavailable-banner';
 import { FavouriteButton } from './favourite-button';
 
@@ -65,7 +64,7 @@ export function FavouriteCard({ favourite }: { favourite: Favourite }): ReactNod
               label={t('profile')}
               accessibilityLabel={t('profileOf', { name })}
               variant="outline"
-              onPress={() => openStylistProfile(id)}
+              onPress={() => router.push(`/stylist/${id}`)}
             />
             <Button
               label={t(lastBooking ? 'rebook' : 'book')}

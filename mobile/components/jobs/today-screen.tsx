@@ -23,7 +23,7 @@ interface JobSectionProps {
   title: string;
   detail: string;
   bookings: Booking[];
-  query: { hasNextPage: boolean; isFetchingNextPage: boolean; fetchNextPage: () => unknown };
+  query?: { hasNextPage: boolean; isFetchingNextPage: boolean; fetchNextPage: () => unknown };
 }
 
 function JobSection({ title, detail, bookings, query }: JobSectionProps): ReactNode {
@@ -31,11 +31,11 @@ function JobSection({ title, detail, bookings, query }: JobSectionProps): ReactN
   if (bookings.length === 0) return null;
   return (
     <>
-      <SectionHeader title={title} detail={query.hasNextPage ? undefined : detail} />
+      <SectionHeader title={title} detail={query?.hasNextPage ? undefined : detail} />
       {bookings.map((booking) => (
         <JobCard key={booking.id} booking={booking} />
       ))}
-      {query.hasNextPage && (
+      {query?.hasNextPage && (
         <Button
           label={t('today.showMore')}
           variant="muted"
@@ -48,6 +48,11 @@ function JobSection({ title, detail, bookings, query }: JobSectionProps): ReactN
   );
 }
 
+/** The address is withdrawn 24 hours after a job's end, when an unfinished one goes to the operator. */
+function isOverdue(job: Booking): boolean {
+  return job.status !== 'completed' && job.addressSnapshot === null;
+}
+
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation('jobs');
   const { getToday, deviceTimeZone } = useVisitTime();
@@ -57,7 +62,9 @@ export function TodayScreen(): ReactNode {
 
   const settings = settingsQuery.currentData;
   const requests = flattenPages(requestsQuery.currentData);
-  const jobs = flattenPages(jobsQuery.currentData);
+  const listedJobs = flattenPages(jobsQuery.currentData);
+  const overdueJobs = listedJobs.filter(isOverdue);
+  const jobs = listedJobs.filter((job) => !isOverdue(job));
   const completedJobs = jobs.filter((job) => job.status === 'completed');
   const unfinishedJobs = jobs.filter((job) => job.status !== 'completed');
 
@@ -98,6 +105,12 @@ export function TodayScreen(): ReactNode {
               query={jobsQuery}
             />
             {jobs.length === 0 && <EmptyDay settings={loadedSettings} />}
+            <JobSection
+              title={t('today.overdue')}
+              detail={t('today.overdueDetail')}
+              bookings={overdueJobs}
+              query={jobs.length === 0 ? jobsQuery : undefined}
+            />
           </ScreenBody>
         )}
       </QueryState>

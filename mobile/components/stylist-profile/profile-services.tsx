@@ -1,6 +1,6 @@
 import type { StylistProfile } from '@hearthcut/core/schemas/stylists';
 import { formatDuration } from '@hearthcut/core/time-format';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,6 +17,12 @@ export function ProfileServices({
   canBook: boolean;
 }): ReactNode {
   const { t } = useTranslation('stylist-profile');
+  const { date } = useLocalSearchParams<{ date?: string }>();
+
+  function openBookingForm(serviceId: string): void {
+    router.push({ pathname: `/client/book/${profile.id}`, params: { serviceId, date } });
+  }
+
   return (
     <View>
       <SectionHeader title={t('services.title')} />
@@ -43,7 +49,7 @@ export function ProfileServices({
                 label={t('services.book')}
                 accessibilityLabel={t('services.bookNamed', { service: service.name })}
                 requiresNetwork
-                onPress={() => router.push(`/client/book/${profile.id}?serviceId=${service.id}`)}
+                onPress={() => openBookingForm(service.id)}
               />
             </View>
           )}
