@@ -182,4 +182,5 @@ test('a job left unfinished days ago is listed apart from today’s', async ({
 
   await expect(page.getByRole('heading', { name: 'Left unfinished' })).toBeVisible();
   await expect(page.getByText('No jobs today')).toBeVisible();
+  await expect(page.getByText('Your next job')).toBeHidden();
 });

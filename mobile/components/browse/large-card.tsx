@@ -21,7 +21,7 @@ const COVER_STYLE = { aspectRatio: 7 / 4 };
 function CardCover({ stylist }: { stylist: StylistCard }): ReactNode {
   const { t } = useTranslation('browse');
   const [photoIndex, setPhotoIndex] = useState(0);
-  const { id, name, thumbnailUrls } = stylist;
+  const { name, thumbnailUrls } = stylist;
   return (
     <View className="overflow-hidden rounded-photo bg-raised" style={COVER_STYLE}>
       {thumbnailUrls.length > 0 ? (

@@ -7,6 +7,7 @@ import { useListBookingsInfiniteQuery } from '../../store/api/bookings-api';
 import { EmptyState } from '../common/empty-state';
 import { SectionHeader } from '../common/section-header';
 import { CompactJobCard } from './job-card';
+import { isOverdue } from './overdue-job';
 
 const ACTION_PATHS = {
   bookable: '/business/availability',
@@ -24,7 +25,8 @@ function getStanding({ status, missingSteps }: StylistSettings): keyof typeof AC
 /** A day without jobs: what the stylist can do instead, and their next job. */
 export function EmptyDay({ settings }: { settings: StylistSettings }): ReactNode {
   const { t } = useTranslation('jobs');
-  const [nextJob] = flattenPages(useListBookingsInfiniteQuery('scheduled').currentData);
+  const scheduledJobs = flattenPages(useListBookingsInfiniteQuery('scheduled').currentData);
+  const nextJob = scheduledJobs.find((job) => !isOverdue(job));
   const standing = getStanding(settings);
   return (
     <>

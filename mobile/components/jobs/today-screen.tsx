@@ -18,6 +18,7 @@ import { ScreenBody } from '../common/screen-body';
 import { SectionHeader } from '../common/section-header';
 import { EmptyDay } from './empty-day';
 import { JobCard } from './job-card';
+import { isOverdue } from './overdue-job';
 
 interface JobSectionProps {
   title: string;
@@ -46,11 +47,6 @@ function JobSection({ title, detail, bookings, query }: JobSectionProps): ReactN
       )}
     </>
   );
-}
-
-/** The address is withdrawn 24 hours after a job's end, when an unfinished one goes to the operator. */
-function isOverdue(job: Booking): boolean {
-  return job.status !== 'completed' && job.addressSnapshot === null;
 }
 
 export function TodayScreen(): ReactNode {
