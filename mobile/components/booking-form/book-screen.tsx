@@ -17,7 +17,7 @@ import { BookingForm } from './booking-form';
 
 type BookParams = { stylistId: string; serviceId?: string; date?: string; fromBookingId?: string };
 
-function FormSkeleton(): ReactNode {
+function BookingFormSkeleton(): ReactNode {
   return (
     <ScreenBody>
       <Skeleton>
@@ -51,7 +51,7 @@ export function BookScreen(): ReactNode {
     }
     if (!fromBookingId) return <BookingForm stylist={stylist} serviceId={serviceId} date={date} />;
     return (
-      <QueryState query={previousQuery} skeleton={<FormSkeleton />}>
+      <QueryState query={previousQuery} skeleton={<BookingFormSkeleton />}>
         {(previous) => <BookingForm stylist={stylist} previous={previous} />}
       </QueryState>
     );
@@ -62,7 +62,7 @@ export function BookScreen(): ReactNode {
       title={profile ? t('title', { name: getFirstName(profile.name) }) : t('untitled')}
       right={profile && <Avatar name={profile.name} photoUrl={profile.photoUrl} size={34} />}
     >
-      <QueryState query={stylistQuery} skeleton={<FormSkeleton />}>
+      <QueryState query={stylistQuery} skeleton={<BookingFormSkeleton />}>
         {renderForm}
       </QueryState>
     </DetailScreen>

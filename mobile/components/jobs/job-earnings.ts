@@ -1,5 +1,5 @@
+import { calculateJobEarnings } from '@hearthcut/core/job-earnings';
 import { CALLED_OFF_STATUSES, hasStatus } from '@hearthcut/core/lifecycle';
-import { calculateStylistEarnings } from '@hearthcut/core/pricing';
 import type { Booking } from '@hearthcut/core/schemas/bookings';
 
 interface JobEarnings {
@@ -11,7 +11,7 @@ interface JobEarnings {
 export function getJobEarnings(booking: Booking): JobEarnings | null {
   if (booking.earnedCents !== null) return { amountCents: booking.earnedCents, state: 'earned' };
   const isCalledOff = hasStatus(booking, CALLED_OFF_STATUSES);
-  const amountCents = isCalledOff ? booking.cancelFeeCents : calculateStylistEarnings(booking, 0);
+  const amountCents = calculateJobEarnings(booking, 0);
   if (booking.dueCents > 0) return { amountCents, state: 'unpaid' };
   return isCalledOff || booking.isWaived ? null : { amountCents, state: 'expected' };
 }

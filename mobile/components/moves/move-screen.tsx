@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@hearthcut/core/durations';
+import { sumDurations } from '@hearthcut/core/durations';
 import type { Slots } from '@hearthcut/core/schemas/availability';
 import type { Booking } from '@hearthcut/core/schemas/bookings';
 import { toWallClock } from '@hearthcut/core/time-format';
@@ -84,7 +84,7 @@ function MoveForm({ booking }: { booking: Booking }): ReactNode {
         {(slots) => (
           <SlotPicker
             slots={excludeStart(slots, booking.startAt)}
-            durationMin={(Date.parse(booking.endAt) - Date.parse(booking.startAt)) / MINUTE_MS}
+            durationMin={sumDurations(booking.items)}
             selection={selection}
             onChange={setSelection}
           />

@@ -1,4 +1,4 @@
-import { addMilliseconds, fromEpochMinute } from '@hearthcut/core/durations';
+import { addMilliseconds, fromEpochMinute, toEpochMinute } from '@hearthcut/core/durations';
 import { createFieldError } from '@hearthcut/core/errors';
 import { DEPARTURE_OPENS_BEFORE_START_MS, UNFINISHED_STATUSES } from '@hearthcut/core/lifecycle';
 import { LIMITS } from '@hearthcut/core/limits';
@@ -6,8 +6,7 @@ import { memoize } from '@hearthcut/core/memoize';
 import type { PartyRole, Role } from '@hearthcut/core/schemas/accounts';
 import type { Booking, BookingListQuery, BookingScope } from '@hearthcut/core/schemas/bookings';
 import type { Page } from '@hearthcut/core/schemas/common';
-import { toWallClock } from '@hearthcut/core/time-format';
-import { getZonedDay } from '@hearthcut/core/zoned-days';
+import { getZonedDayAt } from '@hearthcut/core/zoned-days';
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import type { Party, Viewer } from '../accounts/viewer';
 import type { Database, Tables } from '../database/connection';
@@ -58,7 +57,7 @@ async function getTodayValues({ db, now }: QueryScope, party: Party): Promise<Li
     throw createFieldError('scope', 'invalid_input', 'Only stylists have a list of today’s jobs.');
   }
   const { timeZone } = await getStylistRow(db, party.id);
-  const today = getZonedDay(timeZone, toWallClock(now, timeZone).date);
+  const today = getZonedDayAt(timeZone, toEpochMinute(now));
   return {
     partyId: party.id,
     dayStart: fromEpochMinute(today.start),

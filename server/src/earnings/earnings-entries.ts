@@ -1,5 +1,5 @@
+import { calculateJobEarnings, type JobPrice } from '@hearthcut/core/job-earnings';
 import { getFirstName } from '@hearthcut/core/names';
-import { calculateStylistEarnings } from '@hearthcut/core/pricing';
 import type { Page } from '@hearthcut/core/schemas/common';
 import type { EarningsEntry } from '@hearthcut/core/schemas/earnings';
 import { toWallClock } from '@hearthcut/core/time-format';
@@ -10,19 +10,12 @@ import { instantKeySchema, preparePagedQuery } from '../database/pagination';
 import { prepareQuery, type Placeholders } from '../database/prepared-query';
 import type { StylistRow } from '../stylists/stylist-rows';
 
-type JobPrice = Pick<BookingRow, 'status' | 'subtotalCents' | 'travelFeeCents' | 'cancelFeeCents'>;
-
 interface Job extends JobPrice, Pick<BookingRow, 'ref' | 'items'> {
   bookingId: string;
   clientName: string;
 }
 
 export const isMoneyDue = sql<boolean>`due_cents > 0`;
-
-/** The stylist earns the whole of a late-cancel fee. */
-export function calculateJobEarnings(job: JobPrice, tipCents: number): number {
-  return job.status === 'completed' ? calculateStylistEarnings(job, tipCents) : job.cancelFeeCents;
-}
 
 function selectJobs(
   db: Database,

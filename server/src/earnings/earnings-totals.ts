@@ -1,5 +1,6 @@
 import { addDays, getWeekStart } from '@hearthcut/core/calendar-dates';
 import { DAYS_PER_WEEK, fromEpochMinute } from '@hearthcut/core/durations';
+import { calculateJobEarnings } from '@hearthcut/core/job-earnings';
 import type { EarningsSummary, EarningsWeek } from '@hearthcut/core/schemas/earnings';
 import { toWallClock } from '@hearthcut/core/time-format';
 import { getZonedDay } from '@hearthcut/core/zoned-days';
@@ -7,7 +8,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../database/connection';
 import type { QueryScope } from '../database/unit-of-work';
 import { getStylistRow } from '../stylists/stylist-rows';
-import { calculateJobEarnings, isMoneyDue, listEarningsEntries } from './earnings-entries';
+import { isMoneyDue, listEarningsEntries } from './earnings-entries';
 
 export async function getEarningsSummary(
   db: Database,

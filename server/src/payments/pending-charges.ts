@@ -1,9 +1,9 @@
+import { calculateJobEarnings } from '@hearthcut/core/job-earnings';
 import type { PayInput } from '@hearthcut/core/schemas/payments';
 import type { Selectable } from 'kysely';
 import type { BookingRow } from '../bookings/booking-rows';
 import type { Database, Tables } from '../database/connection';
 import type { UnitOfWork } from '../database/unit-of-work';
-import { calculateJobEarnings } from '../earnings/earnings-entries';
 import type { ChargeRequest } from '../ports';
 import { getOwnedCard, type CardRow } from './payment-methods';
 
