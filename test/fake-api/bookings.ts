@@ -2,8 +2,8 @@ import { listBookingActions } from '@hearthcut/core/booking-actions';
 import { isContactShared } from '@hearthcut/core/booking-windows';
 import { addMilliseconds, MINUTE_MS, sumDurations } from '@hearthcut/core/durations';
 import { calculateDistanceKm, roundDistanceKm } from '@hearthcut/core/geo';
+import { calculateJobEarnings } from '@hearthcut/core/job-earnings';
 import { getFirstName } from '@hearthcut/core/names';
-import { calculateStylistEarnings } from '@hearthcut/core/pricing';
 import { bookingSchema, type Booking, type BookingItem } from '@hearthcut/core/schemas/bookings';
 import type { PayInput, PayResult } from '@hearthcut/core/schemas/payments';
 import { buildTracking, isLocationShared } from '@hearthcut/core/travel';
@@ -35,10 +35,6 @@ export function getVisitTimes(startAt: Date, items: BookingItem[]) {
 
 export function publishBookingChange(state: State, { id, client, stylist }: BookingRecord) {
   publishEvent(state, [client, stylist], 'booking:changed', { bookingId: id });
-}
-
-export function calculateJobEarnings(booking: BookingRecord, tipCents: number) {
-  return booking.cancelFeeCents || calculateStylistEarnings(booking, tipCents);
 }
 
 export function chargeCard(booking: BookingRecord, input: PayInput, now: Date): PayResult {

@@ -1,4 +1,5 @@
 import { addDays, getWeekStart } from '@hearthcut/core/calendar-dates';
+import { calculateJobEarnings } from '@hearthcut/core/job-earnings';
 import { getFirstName } from '@hearthcut/core/names';
 import { availabilityInputSchema } from '@hearthcut/core/schemas/availability';
 import type { ClientRecord } from '@hearthcut/core/schemas/client-records';
@@ -12,7 +13,6 @@ import {
 } from '@hearthcut/core/schemas/stylist-settings';
 import { toWallClock } from '@hearthcut/core/time-format';
 import { randomUUID } from 'node:crypto';
-import { calculateJobEarnings } from '../bookings';
 import { defineRoute, toPage } from '../route';
 import { getById, listOwnBookings, type User } from '../state';
 import { listMissingSteps, sumEarnings } from '../stylists';
